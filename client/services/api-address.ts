@@ -1,0 +1,4 @@
+export const apiAddress = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(
+  /\/+$/,
+  '',
+);

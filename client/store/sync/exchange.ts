@@ -1,0 +1,144 @@
+import type { Api } from '@/services/api';
+import type { Changes, Write } from '@roundbrush/core/api/sync';
+import { firstBatch } from '@roundbrush/core/sync/batch';
+import {
+  type ClockReading,
+  clockWasSet,
+  editTime,
+} from '@roundbrush/core/sync/edit-time';
+import { toIso } from '@roundbrush/core/time/calendar';
+import type { Device } from '../device';
+import type { View } from '../diary/view';
+import type { Disk } from '../disk/disk';
+import { itemsOf } from '../disk/page';
+import { type Stored, withProgress } from '../disk/stored';
+import { absorb, type Settled } from './absorb';
+import { announcement } from './announce';
+import { afterRestore } from './reoffer';
+
+/** After this long, or any jump of the clock as large, the clocks are compared again. */
+const READING_LIFE_MS = 90_000;
+
+interface Parts {
+  device: Device;
+  api: Api;
+  disk: Disk;
+  view: View;
+  onReceived(rows: number): void;
+}
+
+/** The conversation with the server, one round at a time. */
+export function createExchange({ device, api, disk, view, onReceived }: Parts) {
+  let reading: ClockReading | null = null;
+
+  /** Both clocks now, if they were compared lately. */
+  function clocksNow(): ClockReading | null {
+    const phone = device.now();
+    const age = reading ? phone - reading.phone : -1;
+    return reading && age >= 0 && age < READING_LIFE_MS
+      ? { phone, server: reading.server + age }
+      : null;
+  }
+
+  function* outgoing(clocks: ClockReading): Iterable<Write> {
+    for (const { clock, record, ...write } of itemsOf(
+      disk.stored.lists.queue,
+    )) {
+      if (!write.reoffer) {
+        write.updatedAt = toIso(
+          editTime(Date.parse(write.updatedAt), clock ?? null, clocks),
+        );
+      }
+      yield write;
+    }
+  }
+
+  async function ask(
+    cursor: string | null,
+    writes: Write[],
+    sentAt = device.now(),
+  ) {
+    const { reply, serverTime } = await api.sync({
+      cursor,
+      sentAt: toIso(sentAt),
+      writes,
+    });
+    const phone = device.now();
+    reading = { phone, server: serverTime ?? phone };
+    if (!reply.restored) onReceived(countRows(reply.changes));
+    return reply;
+  }
+
+  /** Commits unless another tab has moved on from `cursor`, with newer rows. */
+  async function commitFrom(
+    cursor: string | null,
+    change: (stored: Stored) => Stored,
+  ) {
+    let current = false;
+    await disk.commit((stored) => {
+      current = stored.progress.cursor === cursor;
+      return current ? change(stored) : stored;
+    });
+    return current;
+  }
+
+  async function fetchEssentials() {
+    const { changes } = await api.essentials();
+    await commitFrom(null, (stored) =>
+      withProgress(absorb(view, stored, [], [changes]).next, { usable: true }),
+    );
+  }
+
+  /** Sends a batch and stores the answer. Resolves to whether more is to do. */
+  async function round(): Promise<boolean> {
+    const { cursor, usable, complete } = disk.stored.progress;
+    if (!usable) {
+      await fetchEssentials();
+      return true;
+    }
+
+    // Without a fresh reading this round only pulls, and brings one.
+    const clocks = clocksNow();
+    const writes = clocks ? firstBatch(outgoing(clocks)) : [];
+    let reply = await ask(cursor, writes, clocks?.phone);
+    const results = reply.restored ? [] : reply.results;
+    const pages: Changes[] = [];
+    // A whole diary changes in one step, so no visit is seen without its client.
+    while (!reply.restored && reply.more && complete) {
+      pages.push(reply.changes);
+      reply = await ask(reply.cursor, []);
+    }
+    if (reply.restored) {
+      await commitFrom(cursor, (stored) => afterRestore(view, stored, device));
+      return true;
+    }
+
+    const last = reply;
+    let settled: Settled[] = [];
+    const current = await commitFrom(cursor, (stored) => {
+      const absorbed = absorb(view, stored, results, [...pages, last.changes]);
+      settled = absorbed.settled;
+      // A poll that brings nothing is not worth a write to the disk.
+      const { clock } = stored.progress;
+      const quiet =
+        last.cursor === cursor &&
+        clock &&
+        reading &&
+        !clockWasSet(clock, reading);
+      return withProgress(absorbed.next, {
+        cursor: last.cursor,
+        complete: complete || !last.more,
+        clock: quiet ? clock : reading,
+      });
+    });
+    if (!current) return true;
+    const text = announcement(settled);
+    if (text) device.showNotice({ text });
+    return last.more || disk.stored.lists.queue.length > 0;
+  }
+
+  return { round, lastReading: () => reading ?? disk.stored.progress.clock };
+}
+
+const countRows = (changes: Changes) =>
+  Object.values(changes).reduce((count, rows) => count + rows.length, 0);
