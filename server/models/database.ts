@@ -1,0 +1,98 @@
+import Sqlite from 'better-sqlite3';
+import {
+  Kysely,
+  type MigrationLockOptions,
+  PostgresDialect,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+} from 'kysely';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError, type Settings } from '../settings';
+import { migrate } from './migrations';
+import type { Database, Schema } from './schema';
+
+/** Migrates in one locked transaction, which Kysely does only on PostgreSQL. */
+class LockingAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+
+  override async acquireMigrationLock(
+    db: Kysely<unknown>,
+    { lockTable }: MigrationLockOptions,
+  ) {
+    await sql`update ${sql.table(lockTable)} set is_locked = 0`.execute(db);
+  }
+}
+
+class LockingDialect extends SqliteDialect {
+  override createAdapter() {
+    return new LockingAdapter();
+  }
+}
+
+export const connectSqlite = (path: string): Database =>
+  new Kysely<Schema>({
+    dialect: new LockingDialect({
+      async database() {
+        const connection = new Sqlite(path);
+        connection.pragma('journal_mode = WAL');
+        connection.pragma('synchronous = FULL');
+        connection.pragma('foreign_keys = ON');
+        // What is deleted does not linger in the file's free pages.
+        connection.pragma('secure_delete = ON');
+        return connection;
+      },
+    }),
+  });
+
+function connectPostgres(connectionString: string, log: Logger): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 15_000,
+    // Frees the lock on a user if another server vanishes while holding it.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // Unheard, a lost connection would end the process. The pool opens a new one.
+  const warn = (err: Error) => log.warn({ err }, 'database connection lost');
+  pool.on('error', warn).on('connect', (client) => client.on('error', warn));
+  return new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Makes a file and its folder, for the owner's eyes only, unless it exists. */
+export function privateFile(path: string) {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
+  return path;
+}
+
+export const sqlitePath = ({ DATA_DIR }: Settings) =>
+  join(DATA_DIR, 'roundbrush.sqlite');
+
+/** Opens the database that the settings name, and brings its schema up to date. */
+export async function openDatabase(settings: Settings, log: Logger) {
+  let db: Database | undefined;
+  try {
+    db = settings.DATABASE_URL
+      ? connectPostgres(settings.DATABASE_URL, log)
+      : connectSqlite(privateFile(sqlitePath(settings)));
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    const where = settings.DATABASE_URL ? 'at DATABASE_URL' : 'in DATA_DIR';
+    throw new OperatorError(
+      `Cannot open the database ${where}: ${message || code}.`,
+    );
+  }
+}
+
+export const ping = (db: Database) => sql`select 1`.execute(db);
