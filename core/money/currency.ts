@@ -1,3 +1,5 @@
+import symbolOf from 'currency-symbol-map';
+
 // ISO 4217's minor units. Intl's differ between phones and between versions,
 // and a stored amount must mean the same on all of them.
 const withoutDecimals =
@@ -11,3 +13,5 @@ export function decimalsOf(currency: string) {
 
 export const majorUnits = (cents: number, currency: string) =>
   cents / 10 ** decimalsOf(currency);
+
+export const signOf = (currency: string) => symbolOf(currency) ?? currency;

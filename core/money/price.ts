@@ -1,7 +1,6 @@
-import signOf from 'currency-symbol-map';
 import { z } from 'zod';
 import { limits } from '../limits';
-import { decimalsOf, majorUnits } from './currency';
+import { decimalsOf, majorUnits, signOf } from './currency';
 
 export type ReadPrice = { cents: number } | { error: string };
 
@@ -18,7 +17,7 @@ const plain = (sign: string) =>
   sign.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
 
 function isSignOf(sign: string, currency: string) {
-  const usual = signOf(currency) ?? currency;
+  const usual = signOf(currency);
   const prefixed = [1, 2].map((letters) => currency.slice(0, letters) + usual);
   return ['', currency, usual, ...prefixed, ...(otherSigns[currency] ?? [])]
     .map(plain)

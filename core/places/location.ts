@@ -48,6 +48,16 @@ export const placeLocation = (place: Place): Location => ({
   addressStatus: place.precision,
 });
 
+/** An address as typed, with what the server's map says of it. */
+export function answeredLocation(
+  address: string | null,
+  { match, candidates }: { match: Place | null; candidates: Place[] },
+): Location {
+  if (match) return { ...placeLocation(match), address };
+  const addressStatus = candidates.length > 0 ? 'ambiguous' : 'not_found';
+  return { address, lat: null, lng: null, addressStatus };
+}
+
 type HomeFields = Pick<
   Profile,
   'baseAddress' | 'baseLat' | 'baseLng' | 'baseStatus'

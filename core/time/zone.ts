@@ -31,6 +31,9 @@ function rulesOf(timeZone: string) {
   return rules;
 }
 
+export const countriesOfZone = (timeZone: string) =>
+  rulesOf(timeZone).countries();
+
 /**
  * The instant at which the wall clock shows `minutes` past midnight on `date`.
  * A time that the clocks skip moves forward; one that comes twice is the first.
