@@ -1,16 +1,32 @@
-/** A short message shown as a toast. */
+import { observable } from './observable';
+
+/** A short message shown as a toast. It outlives the screen that raised it. */
 export interface Notice {
   text: string;
   action?: { label: string; onPress: () => void };
 }
 
-const listeners = new Set<(notice: Notice) => void>();
+export const currentNotice = observable<Notice | null>(null);
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissNotice(notice = currentNotice.get()) {
+  if (notice !== currentNotice.get()) return;
+  clearTimeout(timer);
+  currentNotice.set(null);
+}
 
 export function showNotice(notice: Notice) {
-  for (const listener of listeners) listener(notice);
+  const readingMs = 2500 + notice.text.length * 50;
+  clearTimeout(timer);
+  timer = setTimeout(
+    () => dismissNotice(notice),
+    readingMs + (notice.action ? 3000 : 0),
+  );
+  currentNotice.set(notice);
 }
 
-export function onNotice(listener: (notice: Notice) => void) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+export const showFailure = (error: unknown) =>
+  showNotice({
+    text: error instanceof Error ? error.message : 'Something went wrong',
+  });
