@@ -1,0 +1,3 @@
+import type { Flow } from '../navigation/flow';
+
+export const addressesFlow: Flow<object> = { screens: {} };
