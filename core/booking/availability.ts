@@ -5,7 +5,13 @@ import type {
   Profile,
   WorkingHours,
 } from '../records/types';
-import { clockToMinutes, type LocalDate, weekdayOf } from '../time/calendar';
+import {
+  clockToMinutes,
+  DAY_MS,
+  type LocalDate,
+  MINUTE_MS,
+  weekdayOf,
+} from '../time/calendar';
 import { daySpan, instantAt, type Span } from '../time/zone';
 import { type Travel, travelOf } from '../travel/rule';
 import { staysOf, type VisitStay } from '../travel/stops';
@@ -65,7 +71,8 @@ export const without = <C extends Calendar>(
 });
 
 /** A date's working hours. Touching or overlapping ranges count as one. */
-export function workingRanges(date: LocalDate, hours: Hours, timeZone: string) {
+function workingRanges(date: LocalDate, span: Span, calendar: Calendar) {
+  const { hours, timeZone } = calendar;
   const weekday = weekdayOf(date);
   const onTheClock = mergeSpans(
     hours
@@ -75,7 +82,13 @@ export function workingRanges(date: LocalDate, hours: Hours, timeZone: string) {
         end: clockToMinutes(end),
       })),
   );
-  // Merged again, since the hour that the clocks skip can swallow a range.
+  if (span.end - span.start === DAY_MS) {
+    return onTheClock.map(({ start, end }) => ({
+      start: span.start + start * MINUTE_MS,
+      end: span.start + end * MINUTE_MS,
+    }));
+  }
+  // The clocks change today, and the hour that they skip can swallow a range.
   return mergeSpans(
     onTheClock.map(({ start, end }) => ({
       start: instantAt(date, start, timeZone),
@@ -100,7 +113,7 @@ export interface Day {
 
 export function dayOf(date: LocalDate, calendar: Calendar): Day {
   const span = daySpan(date, calendar.timeZone);
-  const working = workingRanges(date, calendar.hours, calendar.timeZone);
+  const working = workingRanges(date, span, calendar);
   const blocked = calendar.blocked.filter((period) => overlaps(period, span));
   const open = subtractSpans(working, blocked);
   // Last night's visit may run into today: it takes time, but has no leg here.

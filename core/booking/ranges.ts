@@ -17,6 +17,9 @@ export const overlaps = (a: Span, b: Span) =>
 export const contains = (outer: Span, inner: Span) =>
   outer.start <= inner.start && inner.end <= outer.end;
 
+export const rangeAt = (instant: number, ranges: readonly Span[]) =>
+  ranges.find(({ start, end }) => start <= instant && instant < end);
+
 /** The part that two overlapping spans share. */
 export const intersect = (a: Span, b: Span): Span => ({
   start: Math.max(a.start, b.start),

@@ -26,6 +26,8 @@ export const STEP_MS = 5 * MINUTE_MS;
 const roundUp = (ms: number, step: number) => Math.ceil(ms / step) * step;
 const roundDown = (ms: number, step: number) => Math.floor(ms / step) * step;
 
+export const nextQuarterHour = (ms: number) => roundUp(ms, QUARTER_MS);
+
 /** Where a stop fits in a day, counting the drive in and the drive out. */
 export function openingsOf(day: Day, need: Need, travel: Travel, now: number) {
   const durationMs = need.durationMin * MINUTE_MS;
@@ -52,11 +54,14 @@ export function openingsOf(day: Day, need: Need, travel: Travel, now: number) {
   return openings;
 }
 
+export const openingAt = (start: number, openings: readonly Opening[]) =>
+  openings.find(({ earliest, latest }) => earliest <= start && start <= latest);
+
 /** The free slots: every quarter hour in the openings. */
 export function quarterHoursIn(openings: readonly Opening[]) {
   const starts: number[] = [];
   for (const { earliest, latest } of openings) {
-    const first = roundUp(earliest, QUARTER_MS);
+    const first = nextQuarterHour(earliest);
     for (let start = first; start <= latest; start += QUARTER_MS) {
       starts.push(start);
     }
