@@ -8,7 +8,7 @@ import { View } from './diary/view';
 import { warmUp } from './diary/warm-up';
 import { openDisk } from './disk/disk';
 import { itemsOf } from './disk/page';
-import type { Stored } from './disk/stored';
+import type { Lists, Stored } from './disk/stored';
 import type { Save } from './edits';
 import { createSave } from './save';
 import { accountSlice, type StateStore } from './state';
@@ -44,14 +44,18 @@ export async function openDiary(
   const view = new View(userId);
   const { diary, announce } = createDiary(view, userId);
   let shown = false;
+  let reportedRefusals: Lists['refused'] | undefined;
 
   function report({ progress, lists }: Stored) {
     const waiting = [...itemsOf(lists.queue)].filter(
       (write) => !isDerived(write.table),
     );
-    const refused = [...itemsOf(lists.refused)].length;
+    if (lists.refused !== reportedRefusals) {
+      const refusals = [...itemsOf((reportedRefusals = lists.refused))];
+      dispatch(changed({ refusals, refused: refusals.length }));
+    }
     dispatch(counted(waiting.length));
-    dispatch(changed({ complete: progress.complete, refused }));
+    dispatch(changed({ complete: progress.complete }));
     const next = diary.profile() ? 'ready' : 'setup';
     dispatch(
       accountSlice.actions.changed({

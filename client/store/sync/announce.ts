@@ -1,11 +1,8 @@
-import { recordKinds } from '@roundbrush/core/sync/record-kinds';
-import { isLive, type QueuedWrite } from '../disk/stored';
+import { isLive } from '../disk/stored';
 import type { Settled } from './absorb';
+import { recordOf } from './record-name';
 
 const NAMED_AT_MOST = 3;
-
-export const recordOf = (write: QueuedWrite) =>
-  write.record ?? recordKinds[write.table];
 
 function sentence({ write, result }: Settled) {
   const record = `The ${recordOf(write)}`;

@@ -65,7 +65,7 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
     });
     const phone = device.now();
     reading = { phone, server: serverTime ?? phone };
-    if (!reply.restored) onReceived(countRows(reply.changes));
+    if (!reply.restored) onReceived(reply.more ? countRows(reply.changes) : 0);
     return reply;
   }
 

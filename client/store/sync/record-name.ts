@@ -1,6 +1,7 @@
 import type { Write } from '@roundbrush/core/api/sync';
 import { recordKinds } from '@roundbrush/core/sync/record-kinds';
 import type { Layer } from '../diary/layer';
+import type { QueuedWrite } from '../disk/stored';
 
 interface Named {
   name?: string;
@@ -23,3 +24,5 @@ export function recordName({ tables }: Layer, write: Write) {
     row.clientId && nameOf(tables.clients.get(row.clientId) as Named);
   return client ? `${kind} for ${client}` : `${kind} ${nameOf(row)}`.trim();
 }
+
+export const recordOf = (write: QueuedWrite) => write.record ?? recordKinds[write.table];

@@ -1,3 +1,4 @@
+import { tableFields } from '@roundbrush/core/records/tables';
 import type { Disk } from '../disk/disk';
 import { itemsOf, revised } from '../disk/page';
 import { type Refusal, type Stored, withLists } from '../disk/stored';
@@ -13,12 +14,17 @@ const without =
       ),
     });
 
-function editOf({ write }: Refusal, mended: Record<string, unknown>): Edit {
+function editOf({ write }: Refusal, mended: Record<string, string>): Edit {
   const { table, id } = write;
   if (write.kind === 'delete')
     return { kind: 'remove', table, id, mergeInto: write.mergeInto };
   const kind = write.previous ? 'update' : 'create';
-  return { kind, table, id, fields: { ...write.fields, ...mended } };
+  const fields = { ...write.fields, ...mended };
+  for (const [name, schema] of Object.entries(tableFields[table].shape)) {
+    // An optional field that was emptied is stored as null.
+    if (mended[name] === '' && schema.safeParse(null).success) fields[name] = null;
+  }
+  return { kind, table, id, fields };
 }
 
 /** The writes that the server would not take, and the two ways to settle one. */
@@ -29,6 +35,6 @@ export const createRefusals = (
   list: () => [...itemsOf(disk.stored.lists.refused)],
   discard: (refusal: Refusal) => save([], without(refusal)),
   /** Saves it anew, with `mended` in place of the fields at fault. */
-  resend: (refusal: Refusal, mended: Record<string, unknown> = {}) =>
+  resend: (refusal: Refusal, mended: Record<string, string> = {}) =>
     save([editOf(refusal, mended)], without(refusal)),
 });

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Refusal } from '../disk/stored';
 
 export interface SyncState {
   /** The phone has a connection, and the server answered the last try. */
@@ -10,10 +11,11 @@ export interface SyncState {
   waiting: number;
   /** How many were sent since the queue was last empty. */
   sent: number;
-  /** How many rows the present sync has fetched. */
+  /** How many rows a pull of several pages has brought so far. */
   received: number;
   /** How many changes the server would not take. */
   refused: number;
+  refusals: Refusal[];
   /** Why the last try failed, unless it was for want of a connection. */
   problem: string | null;
   /** When the phone was last up to date, since the app opened. */
@@ -28,6 +30,7 @@ export const initialSyncState: SyncState = {
   sent: 0,
   received: 0,
   refused: 0,
+  refusals: [],
   problem: null,
   syncedAt: null,
 };

@@ -1,0 +1,72 @@
+import type { Write } from '@roundbrush/core/api/sync';
+import { duration, type Format } from '@roundbrush/core/text/format';
+
+/** The fields that are typed as text, and so can be mended in place. */
+const textLabels: Record<string, string> = {
+  name: 'Name',
+  firstName: 'First name',
+  lastName: 'Last name',
+  phone: 'Phone',
+  email: 'E-mail',
+  accessNotes: 'Access notes',
+  preferences: 'Preferences',
+  needsNote: 'Needs',
+  text: 'Note',
+  product: 'Product',
+  shade: 'Shade',
+  caption: 'Caption',
+  reason: 'Reason',
+};
+
+type Wording = [label: string, show: (value: never) => string];
+
+function wordings(format: Format): Record<string, Wording> {
+  // Working hours hold clock times where visits hold instants.
+  const moment = (at: string) =>
+    at.includes('T') ? `${format.day(format.dateOf(at))}, ${format.time(at)}` : at;
+  const each = (key: string) => (items: Record<string, string>[]) =>
+    items.map((item) => item[key]).join(', ');
+  return {
+    weekday: ['Day', format.weekday],
+    start: ['Start', moment],
+    end: ['End', moment],
+    date: ['Date', format.shortDate],
+    paidOn: ['Paid on', format.shortDate],
+    services: ['Services', each('nameSnapshot')],
+    otherPhones: ['Other numbers', each('number')],
+    tags: ['Tags', (tags: string[]) => tags.join(', ')],
+    address: ['Address', String],
+    baseAddress: ['Home base', String],
+    status: ['Status', (status: string) => status.replace('_', '-')],
+    method: ['Method', String],
+    totalCents: ['Total', format.money],
+    priceCents: ['Price', format.money],
+    amountCents: ['Amount', format.money],
+    durationMin: ['Duration', duration],
+    bufferMin: ['Buffer', duration],
+    processingMin: ['Processing time', duration],
+    developerPct: ['Developer', (percent: number) => `${percent}%`],
+    currency: ['Currency', String],
+    timeZone: ['Time zone', String],
+  };
+}
+
+export interface WrittenField {
+  name: string;
+  label: string;
+  text: string;
+  mendable: boolean;
+}
+
+/** What the hairdresser entered in a write, without ids and coordinates. */
+export function writtenFields(write: Write, format: Format): WrittenField[] {
+  if (write.kind === 'delete') return [];
+  const known = wordings(format);
+  return Object.entries(write.fields).flatMap(([name, value]) => {
+    const [label, show] = known[name] ?? [textLabels[name], String];
+    const text = label && value !== null ? show(value as never) : '';
+    // An empty field is news only where an edit has emptied it.
+    if (!label || (!text && !write.previous)) return [];
+    return { name, label, text, mendable: name in textLabels };
+  });
+}

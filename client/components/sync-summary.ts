@@ -1,0 +1,77 @@
+import { count } from '@roundbrush/core/text/format';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { SyncState } from '@/hooks/use-sync-state';
+import type { IconType } from './icon';
+import type { Tone } from './tones';
+
+/** Fewer changes are sent before a banner could do more than flicker. */
+const MANY_CHANGES = 100;
+
+interface Summary {
+  icon: IconType;
+  tone: Tone;
+  title: string;
+  text: string;
+  /** Not worth a banner. */
+  quiet?: boolean;
+}
+
+const KEPT = 'Your changes are safe on this phone, and will be sent by themselves.';
+
+/** The state of sync in words, the most pressing part first. */
+export function syncSummary(state: SyncState): Summary {
+  const { online, complete, waiting, sent, received, refused, problem } = state;
+  const withWaiting = (title: string) =>
+    waiting > 0 ? `${title} · ${count(waiting, 'change')} waiting` : title;
+
+  if (refused > 0) {
+    return {
+      icon: CloudAlert,
+      tone: 'danger',
+      title: `${count(refused, 'change needs', 'changes need')} attention`,
+      text: 'What the server did not accept is kept here until you mend or discard it.',
+    };
+  }
+  if (problem) {
+    const text = waiting > 0 ? `${problem} ${KEPT}` : problem;
+    return { icon: CloudAlert, tone: 'warning', title: withWaiting('Cannot sync'), text };
+  }
+  if (!online) {
+    return {
+      icon: CloudOff,
+      tone: 'neutral',
+      title: complete ? withWaiting('Offline') : 'Offline · part of your diary is still to come',
+      text: waiting > 0 ? KEPT : 'You can keep working. Changes are sent when the signal is back.',
+      quiet: complete && waiting === 0,
+    };
+  }
+  if (waiting > 0) {
+    return {
+      icon: CloudUpload,
+      tone: 'accent',
+      title: `Sending changes · ${sent} of ${sent + waiting}`,
+      text: 'You can keep working meanwhile.',
+      quiet: sent + waiting < MANY_CHANGES && (complete || received === 0),
+    };
+  }
+  if (!complete) {
+    return {
+      icon: CloudDownload,
+      tone: 'accent',
+      title: `Fetching your diary · ${count(received, 'record')} so far`,
+      text: 'The coming weeks are here. Older visits and other clients are on their way.',
+      quiet: received === 0,
+    };
+  }
+  return {
+    icon: CloudCheck,
+    tone: 'accent',
+    title: 'Up to date',
+    text: 'Your diary is on the server and on this phone. Photos stay on the device that took them.',
+    quiet: true,
+  };
+}
