@@ -20,7 +20,8 @@ interface Summary {
   quiet?: boolean;
 }
 
-const KEPT = 'Your changes are safe on this phone, and will be sent by themselves.';
+const KEPT =
+  'Your changes are safe on this phone, and will be sent by themselves.';
 
 /** The state of sync in words, the most pressing part first. */
 export function syncSummary(state: SyncState): Summary {
@@ -38,14 +39,24 @@ export function syncSummary(state: SyncState): Summary {
   }
   if (problem) {
     const text = waiting > 0 ? `${problem} ${KEPT}` : problem;
-    return { icon: CloudAlert, tone: 'warning', title: withWaiting('Cannot sync'), text };
+    return {
+      icon: CloudAlert,
+      tone: 'warning',
+      title: withWaiting('Cannot sync'),
+      text,
+    };
   }
   if (!online) {
     return {
       icon: CloudOff,
       tone: 'neutral',
-      title: complete ? withWaiting('Offline') : 'Offline · part of your diary is still to come',
-      text: waiting > 0 ? KEPT : 'You can keep working. Changes are sent when the signal is back.',
+      title: complete
+        ? withWaiting('Offline')
+        : 'Offline · part of your diary is still to come',
+      text:
+        waiting > 0
+          ? KEPT
+          : 'You can keep working. Changes are sent when the signal is back.',
       quiet: complete && waiting === 0,
     };
   }

@@ -11,10 +11,14 @@ export function useExportData() {
   return async function exportData() {
     const { account, sync } = state.getState();
     if (!sync.complete) {
-      throw new Error('Your diary is still being fetched. Export it once that is done.');
+      throw new Error(
+        'Your diary is still being fetched. Export it once that is done.',
+      );
     }
     const exportedAt = new Date().toISOString();
-    const tables = Object.fromEntries(tableNames.map((table) => [table, diary.rows(table)]));
+    const tables = Object.fromEntries(
+      tableNames.map((table) => [table, diary.rows(table)]),
+    );
     await offerFile({
       name: `roundbrush-${exportedAt.slice(0, 10)}.json`,
       mimeType: 'application/json',

@@ -48,7 +48,8 @@ export async function openDiary(
 
   function report({ progress, lists }: Stored) {
     const waiting = [...itemsOf(lists.queue)].filter(
-      (write) => !isDerived(write.table),
+      (write) =>
+        !isDerived(write.table) && (progress.complete || !write.reoffer),
     );
     if (lists.refused !== reportedRefusals) {
       const refusals = [...itemsOf((reportedRefusals = lists.refused))];

@@ -11,7 +11,11 @@ export function FirstSync() {
   const syncNow = useSyncNow();
 
   return online && !problem ? (
-    <StageScreen icon={CloudDownload} title="Fetching your diary" text="Once it is here, it works with no signal too.">
+    <StageScreen
+      icon={CloudDownload}
+      title="Fetching your diary"
+      text="Once it is here, it works with no signal too."
+    >
       <Progress label="The coming weeks arrive first" />
     </StageScreen>
   ) : (
@@ -19,7 +23,10 @@ export function FirstSync() {
       icon={CloudOff}
       tone="warning"
       title="Your diary is not here yet"
-      text={problem ?? 'This phone needs a connection once to fetch it. It keeps trying by itself.'}
+      text={
+        problem ??
+        'This phone needs a connection once to fetch it. It keeps trying by itself.'
+      }
     >
       <Button label="Try again" onPress={syncNow} />
     </StageScreen>

@@ -35,7 +35,11 @@ export function MendSheet({ refusal, fields, onClose }: Props) {
   }
 
   return (
-    <Sheet title="Mend this change" onClose={close} footer={<Button label="Send again" onPress={send} />}>
+    <Sheet
+      title="Mend this change"
+      onClose={close}
+      footer={<Button label="Send again" onPress={send} />}
+    >
       {fields.map(({ name, label, text }) => (
         <TextField
           key={name}

@@ -5,14 +5,19 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { confirm } from '@/hooks/feedback';
-import { recordOf, type Refusal, useRefusalActions } from '@/hooks/sync/use-sync-actions';
+import {
+  recordOf,
+  type Refusal,
+  useRefusalActions,
+} from '@/hooks/sync/use-sync-actions';
 import { useFormat } from '@/hooks/use-format';
 import { MendSheet } from './mend-sheet';
 import { writtenFields } from './written-fields';
 
 function titleOf({ write }: Refusal) {
   const record = recordOf(write);
-  if (write.kind === 'delete') return `${write.mergeInto ? 'Merging' : 'Deleting'} the ${record}`;
+  if (write.kind === 'delete')
+    return `${write.mergeInto ? 'Merging' : 'Deleting'} the ${record}`;
   return write.previous ? `Change to the ${record}` : `New ${record}`;
 }
 
@@ -43,14 +48,32 @@ export function RefusalCard({ refusal }: { refusal: Refusal }) {
         </Column>
       ))}
       <Row>
-        <Button grow small kind="secondary" color="danger" label="Discard" onPress={askToDiscard} />
+        <Button
+          grow
+          small
+          kind="secondary"
+          color="danger"
+          label="Discard"
+          onPress={askToDiscard}
+        />
         {mendable.length > 0 ? (
           <Button grow small label="Mend" onPress={() => setMending(true)} />
         ) : (
-          <Button grow small label="Send again" onPress={() => resend(refusal)} />
+          <Button
+            grow
+            small
+            label="Send again"
+            onPress={() => resend(refusal)}
+          />
         )}
       </Row>
-      {mending && <MendSheet refusal={refusal} fields={mendable} onClose={() => setMending(false)} />}
+      {mending && (
+        <MendSheet
+          refusal={refusal}
+          fields={mendable}
+          onClose={() => setMending(false)}
+        />
+      )}
     </Card>
   );
 }

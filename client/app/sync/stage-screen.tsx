@@ -7,7 +7,10 @@ import { useAccount } from '@/hooks/use-account';
 import { styles } from './stage-screen-styles';
 
 /** A screen that stands in the diary's place. Signing out is always a way off it. */
-export function StageScreen({ children, ...state }: ComponentProps<typeof EmptyState>) {
+export function StageScreen({
+  children,
+  ...state
+}: ComponentProps<typeof EmptyState>) {
   const { signOut } = useAccount();
   return (
     <Screen title="Roundbrush" onBack={null}>

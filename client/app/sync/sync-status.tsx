@@ -28,17 +28,30 @@ export function SyncStatus() {
     <Screen
       title="Sync"
       gap={12}
-      footer={<Button kind="secondary" icon={RefreshCw} label="Sync now" onPress={syncNow} />}
+      footer={
+        <Button
+          kind="secondary"
+          icon={RefreshCw}
+          label="Sync now"
+          onPress={syncNow}
+        />
+      }
     >
       <EmptyState icon={icon} tone={tone} title={title} text={text}>
-        {sent > 0 && <Progress label={`${count(waiting, 'change')} to go`} fraction={sent / (sent + waiting)} />}
+        {sent > 0 && (
+          <Progress
+            label={`${count(waiting, 'change')} to go`}
+            fraction={sent / (sent + waiting)}
+          />
+        )}
       </EmptyState>
       {refusals.slice(0, CARDS_AT_A_TIME).map((refusal) => (
         <RefusalCard key={refusal.write.writeId} refusal={refusal} />
       ))}
       {refusals.length > CARDS_AT_A_TIME && (
         <Text color="muted" center>
-          {refusals.length - CARDS_AT_A_TIME} more will show as you settle these.
+          {refusals.length - CARDS_AT_A_TIME} more will show as you settle
+          these.
         </Text>
       )}
       <RowsCard>

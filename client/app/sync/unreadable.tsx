@@ -27,7 +27,13 @@ export function Unreadable() {
       text="The copy on this phone could not be read, and has been left as it is. Restarting the phone or updating Roundbrush may help."
     >
       <Button label="Try again" onPress={reopen} />
-      {user && <Button kind="secondary" label="Fetch from the server" onPress={askToStartAfresh} />}
+      {user && (
+        <Button
+          kind="secondary"
+          label="Fetch from the server"
+          onPress={askToStartAfresh}
+        />
+      )}
     </StageScreen>
   );
 }

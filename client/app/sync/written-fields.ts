@@ -23,7 +23,9 @@ type Wording = [label: string, show: (value: never) => string];
 function wordings(format: Format): Record<string, Wording> {
   // Working hours hold clock times where visits hold instants.
   const moment = (at: string) =>
-    at.includes('T') ? `${format.day(format.dateOf(at))}, ${format.time(at)}` : at;
+    at.includes('T')
+      ? `${format.day(format.dateOf(at))}, ${format.time(at)}`
+      : at;
   const each = (key: string) => (items: Record<string, string>[]) =>
     items.map((item) => item[key]).join(', ');
   return {

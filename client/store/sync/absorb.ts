@@ -1,10 +1,12 @@
 import type { Changes, WriteResult } from '@roundbrush/core/api/sync';
 import { tableNames } from '@roundbrush/core/records/tables';
 import { isDerived } from '@roundbrush/core/sync/record-kinds';
+import { dequal } from 'dequal/lite';
 import { byTable } from '../diary/layer';
 import type { View } from '../diary/view';
 import { appended, revised } from '../disk/page';
 import {
+  isLive,
   type Lists,
   type QueuedWrite,
   type Refusal,
@@ -13,10 +15,12 @@ import {
   withLists,
 } from '../disk/stored';
 
-export interface Settled {
-  write: QueuedWrite;
-  result: WriteResult;
-}
+/** Whether a restored server turns out to have what was to be offered to it. */
+const isNeedless = (write: QueuedWrite, onServer?: StoredRow | null) =>
+  write.reoffer &&
+  onServer &&
+  (!isLive(onServer) ||
+    (write.kind === 'put' && dequal(write.fields, onServer)));
 
 /**
  * What is stored once the server's answers are in: its rows taken over, the
@@ -28,19 +32,26 @@ export function absorb(
   results: WriteResult[],
   pages: Changes[],
 ) {
-  const rows = byTable(() => new Map<string, StoredRow | null>());
+  const rows = byTable(
+    (table) =>
+      new Map<string, StoredRow | null>(
+        pages
+          .flatMap<StoredRow>((changes) => changes[table] ?? [])
+          .map((row) => [row.id, row]),
+      ),
+  );
   const resultOf = new Map(results.map((result) => [result.writeId, result]));
-  const settled: Settled[] = [];
   const refusals: Refusal[] = [];
 
   const queue = revised(stored.lists.queue, (write) => {
+    const pulled = rows[write.table].get(write.id);
     const result = resultOf.get(write.writeId);
-    if (!result) return write;
-    rows[write.table].set(write.id, result.row);
-    if (isDerived(write.table)) return null;
-    settled.push({ write, result });
-    if (result.outcome === 'refused')
+    if (!result) return isNeedless(write, pulled) ? null : write;
+    // Changes are listed after the writes are stored, so they are the newer.
+    rows[write.table].set(write.id, pulled ?? result.row);
+    if (result.outcome === 'refused' && !isDerived(write.table)) {
       refusals.push({ write, error: result.error });
+    }
     return null;
   });
 
@@ -49,12 +60,8 @@ export function absorb(
     refused: appended(stored.lists.refused, refusals),
   };
   for (const table of tableNames) {
-    // Changes are listed after the writes are stored, so they are the newer.
-    for (const changes of pages) {
-      for (const row of changes[table] ?? []) rows[table].set(row.id, row);
-    }
     if (rows[table].size > 0)
       lists[table] = view.server[table].pagesWith(rows[table]);
   }
-  return { next: withLists(stored, lists), settled };
+  return withLists(stored, lists);
 }

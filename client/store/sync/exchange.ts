@@ -11,8 +11,8 @@ import type { Device } from '../device';
 import type { View } from '../diary/view';
 import type { Disk } from '../disk/disk';
 import { itemsOf } from '../disk/page';
-import { type Stored, withProgress } from '../disk/stored';
-import { absorb, type Settled } from './absorb';
+import { type Lists, type Stored, withProgress } from '../disk/stored';
+import { absorb } from './absorb';
 import { announcement } from './announce';
 import { afterRestore } from './reoffer';
 
@@ -27,9 +27,24 @@ interface Parts {
   onReceived(rows: number): void;
 }
 
+function* outgoing(
+  queue: Lists['queue'],
+  clocks: ClockReading,
+): Iterable<Write> {
+  for (const { clock, record, ...write } of itemsOf(queue)) {
+    if (!write.reoffer) {
+      write.updatedAt = toIso(
+        editTime(Date.parse(write.updatedAt), clock ?? null, clocks),
+      );
+    }
+    yield write;
+  }
+}
+
 /** The conversation with the server, one round at a time. */
 export function createExchange({ device, api, disk, view, onReceived }: Parts) {
   let reading: ClockReading | null = null;
+  let unstoredNotice: string | null = null;
 
   /** Both clocks now, if they were compared lately. */
   function clocksNow(): ClockReading | null {
@@ -40,17 +55,14 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
       : null;
   }
 
-  function* outgoing(clocks: ClockReading): Iterable<Write> {
-    for (const { clock, record, ...write } of itemsOf(
-      disk.stored.lists.queue,
-    )) {
-      if (!write.reoffer) {
-        write.updatedAt = toIso(
-          editTime(Date.parse(write.updatedAt), clock ?? null, clocks),
-        );
-      }
-      yield write;
-    }
+  /** A poll that brings nothing is worth a write only if the clock was set. */
+  const readingToKeep = ({ progress: { clock } }: Stored) =>
+    clock && reading && !clockWasSet(clock, reading) ? clock : reading;
+
+  /** On a full disk the same answer comes at every try, but is told once. */
+  function tell(text: string | null) {
+    if (text === null || text === unstoredNotice) return;
+    device.showNotice({ text: (unstoredNotice = text) });
   }
 
   async function ask(
@@ -85,7 +97,7 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
   async function fetchEssentials() {
     const { changes } = await api.essentials();
     await commitFrom(null, (stored) =>
-      withProgress(absorb(view, stored, [], [changes]).next, { usable: true }),
+      withProgress(absorb(view, stored, [], [changes]), { usable: true }),
     );
   }
 
@@ -97,44 +109,43 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
       return true;
     }
 
-    // Without a fresh reading this round only pulls, and brings one.
-    const clocks = clocksNow();
-    const writes = clocks ? firstBatch(outgoing(clocks)) : [];
+    // A round only pulls if the clocks are yet to be compared, or after a
+    // restore, when the pull shows that most rows need not be offered.
+    const { queue } = disk.stored.lists;
+    const restoring = !complete && queue[0]?.items[0]?.reoffer;
+    const clocks = restoring ? null : clocksNow();
+    const writes = clocks ? firstBatch(outgoing(queue, clocks)) : [];
     let reply = await ask(cursor, writes, clocks?.phone);
     const results = reply.restored ? [] : reply.results;
-    const pages: Changes[] = [];
+    // Told before it is stored: if the app ends in between, it is told again.
+    tell(announcement(itemsOf(queue), results));
+
     // A whole diary changes in one step, so no visit is seen without its client.
+    const pages: Changes[] = [];
     while (!reply.restored && reply.more && complete) {
       pages.push(reply.changes);
       reply = await ask(reply.cursor, []);
     }
-    if (reply.restored) {
-      await commitFrom(cursor, (stored) => afterRestore(view, stored, device));
-      return true;
-    }
-
     const last = reply;
-    let settled: Settled[] = [];
-    const current = await commitFrom(cursor, (stored) => {
-      const absorbed = absorb(view, stored, results, [...pages, last.changes]);
-      settled = absorbed.settled;
-      // A poll that brings nothing is not worth a write to the disk.
-      const { clock } = stored.progress;
-      const quiet =
-        last.cursor === cursor &&
-        clock &&
-        reading &&
-        !clockWasSet(clock, reading);
-      return withProgress(absorbed.next, {
-        cursor: last.cursor,
-        complete: complete || !last.more,
-        clock: quiet ? clock : reading,
-      });
-    });
-    if (!current) return true;
-    const text = announcement(settled);
-    if (text) device.showNotice({ text });
-    return last.more || disk.stored.lists.queue.length > 0;
+    const current = await commitFrom(cursor, (stored) =>
+      last.restored
+        ? afterRestore(view, stored, device)
+        : withProgress(
+            absorb(view, stored, results, [...pages, last.changes]),
+            {
+              cursor: last.cursor,
+              complete: complete || !last.more,
+              clock: last.cursor === cursor ? readingToKeep(stored) : reading,
+            },
+          ),
+    );
+    unstoredNotice = null;
+    return (
+      !current ||
+      last.restored ||
+      last.more ||
+      disk.stored.lists.queue.length > 0
+    );
   }
 
   return { round, lastReading: () => reading ?? disk.stored.progress.clock };

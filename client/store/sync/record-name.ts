@@ -25,4 +25,5 @@ export function recordName({ tables }: Layer, write: Write) {
   return client ? `${kind} for ${client}` : `${kind} ${nameOf(row)}`.trim();
 }
 
-export const recordOf = (write: QueuedWrite) => write.record ?? recordKinds[write.table];
+export const recordOf = (write: QueuedWrite) =>
+  write.record ?? recordKinds[write.table];

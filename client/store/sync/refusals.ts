@@ -1,6 +1,6 @@
 import { tableFields } from '@roundbrush/core/records/tables';
 import type { Disk } from '../disk/disk';
-import { itemsOf, revised } from '../disk/page';
+import { revised } from '../disk/page';
 import { type Refusal, type Stored, withLists } from '../disk/stored';
 import type { Edit } from '../edits';
 import type { createSave } from '../save';
@@ -22,7 +22,8 @@ function editOf({ write }: Refusal, mended: Record<string, string>): Edit {
   const fields = { ...write.fields, ...mended };
   for (const [name, schema] of Object.entries(tableFields[table].shape)) {
     // An optional field that was emptied is stored as null.
-    if (mended[name] === '' && schema.safeParse(null).success) fields[name] = null;
+    if (mended[name] === '' && schema.safeParse(null).success)
+      fields[name] = null;
   }
   return { kind, table, id, fields };
 }
@@ -32,7 +33,6 @@ export const createRefusals = (
   disk: Disk,
   save: ReturnType<typeof createSave>,
 ) => ({
-  list: () => [...itemsOf(disk.stored.lists.refused)],
   discard: (refusal: Refusal) => save([], without(refusal)),
   /** Saves it anew, with `mended` in place of the fields at fault. */
   resend: (refusal: Refusal, mended: Record<string, string> = {}) =>
