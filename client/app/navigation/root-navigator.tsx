@@ -10,12 +10,16 @@ import { useColors } from '@/theme';
 import { navigationTheme } from '@/theme/library-themes';
 import { AuthNavigator } from '../auth/auth-navigator';
 import { Setup } from '../setup/setup';
+import { FirstSync } from '../sync/first-sync';
+import { Unreadable } from '../sync/unreadable';
 import { DiaryNavigator } from './diary-navigator';
 import type { RouteParams } from './flows';
 
 const Stack = createNativeStackNavigator();
 
 const loneScreens = {
+  unreadable: () => Unreadable,
+  'first-sync': () => FirstSync,
   setup: () => Setup,
 };
 
@@ -30,8 +34,7 @@ export function RootNavigator() {
   const stage = useStage();
   const colors = useColors();
   const theme = useMemo(() => navigationTheme(colors), [colors]);
-  if (stage === 'starting' || stage === 'first-sync' || stage === 'unreadable')
-    return null;
+  if (stage === 'starting') return null;
   return (
     <NavigationContainer
       key={stage}
