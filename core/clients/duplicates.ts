@@ -30,6 +30,7 @@ export interface Match<P> {
 
 export interface DuplicateIndex<P> {
   add(person: P): void;
+  remove(person: P): void;
   /** Who this may be, or live with, the surest first. */
   matches(person: Person): Match<P>[];
 }
@@ -112,14 +113,25 @@ export function duplicateIndex<P extends Person>(
     const entry = { person, traits: traitsOf(person, country) };
     for (const key of keysOf(entry.traits)) {
       const entries = byKey.get(key);
-      if (!entries) byKey.set(key, [entry]);
-      else if (entries.length < MAX_PER_KEY) entries.push(entry);
+      if (entries) entries.push(entry);
+      else byKey.set(key, [entry]);
+    }
+  }
+
+  function remove(person: P) {
+    for (const key of keysOf(traitsOf(person, country))) {
+      const entries = byKey.get(key) ?? [];
+      const at = entries.findIndex((entry) => entry.person === person);
+      if (at >= 0) entries.splice(at, 1);
+      if (entries.length === 0) byKey.delete(key);
     }
   }
 
   function matches(wanted: Person) {
     const own = traitsOf(wanted, country);
-    const near = new Set(keysOf(own).flatMap((key) => byKey.get(key) ?? []));
+    const near = new Set(
+      keysOf(own).flatMap((key) => byKey.get(key)?.slice(0, MAX_PER_KEY) ?? []),
+    );
     const found: Match<P>[] = [];
     for (const { person, traits } of near) {
       const shared = details.filter((key) => overlap(own[key], traits[key]));
@@ -134,5 +146,5 @@ export function duplicateIndex<P extends Person>(
   }
 
   for (const person of people) add(person);
-  return { add, matches };
+  return { add, remove, matches };
 }

@@ -8,3 +8,7 @@ export const lacks = {
 };
 
 export type Gap = keyof typeof lacks;
+
+/** The map was asked, and could not tell where the address is. */
+export const needsFixing = ({ addressStatus }: Location) =>
+  addressStatus === 'not_found' || addressStatus === 'ambiguous';
