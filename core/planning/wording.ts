@@ -1,5 +1,6 @@
 import { type Drive, driveMinutes } from '../places/point';
 import { count, type Format } from '../text/format';
+import type { Span } from '../time/zone';
 import type { DrivingTotal, Leg } from '../travel/route';
 import type { Conflict } from '../travel/rule';
 
@@ -10,6 +11,10 @@ const UNKNOWN = '—';
 
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** Names a stop by its first client: "Ada", or "Ada and 2 more". */
+export const andMore = (name: string, visits: readonly unknown[]) =>
+  visits.length > 1 ? `${name} and ${visits.length - 1} more` : name;
 
 const about = (estimated: boolean) => (estimated ? '≈ ' : '');
 
@@ -59,4 +64,14 @@ export function shortTotal(total: DrivingTotal) {
     `${about(total.estimated).trim()}${distance}${space}km`,
     `${total.minutes}${space}min`,
   ];
+}
+
+/** When a blocked period runs, as seen from one of its days. */
+export function blockedText(period: Span, day: Span, format: Format) {
+  const began = period.start <= day.start;
+  const goesOn = period.end >= day.end;
+  if (began) return goesOn ? 'All day' : `Until ${format.time(period.end)}`;
+  return goesOn
+    ? `From ${format.time(period.start)}`
+    : format.timeRange(period.start, period.end);
 }
