@@ -1,6 +1,7 @@
 import { plainLabel } from './labels';
 import type { Country } from './phone';
 import type { RawAddress } from './raw-contact';
+import { plainDigits } from './spreadsheet-digits';
 import { distinct, tidyValue } from './tidy';
 
 const postcodeLast = ['GB', 'IE', 'US', 'CA', 'AU', 'NZ', 'ZA', 'IN'];
@@ -16,10 +17,7 @@ function addressLine(address: RawAddress, home: Country) {
   const street = oneLine(address.street);
   const town = oneLine(address.town);
   const region = oneLine(address.region);
-  // A spreadsheet may have written the postcode as an amount.
-  const postcode = oneLine(address.postcode)
-    .replace(/^([\d,.'’ ]{4,7})[.,]00?$/, '$1')
-    .replace(/^(\d\d?)[,.'’](\d{3})$/, '$1$2');
+  const postcode = plainDigits(oneLine(address.postcode).normalize('NFKC'));
   const townFirst =
     postcodeLast.includes(home ?? '') || /^[A-Z]{1,2}\d/.test(postcode);
   const locality = townFirst

@@ -46,8 +46,9 @@ export function fileText(bytes: Uint8Array): string {
   if (other) throw new ContactFileError(other[1]);
 
   const text = decodeText(bytes);
-  // Some programs pad a file's end with zeros; only binary data goes on after.
-  if (/[\0-\x06][^\0]/.test(text.slice(0, START_BYTES))) {
+  const sample = text.slice(0, START_BYTES);
+  const controlCodes = sample.match(/[\0-\x08\x0e-\x19]+/g) ?? [];
+  if (controlCodes.length > Math.max(2, sample.length / 100)) {
     throw new ContactFileError(
       'This file is not text, or its letters are stored in an unknown way. Save it again as vCard or “CSV UTF-8”.',
     );

@@ -1,3 +1,5 @@
+import { distinctTags } from '../clients/tag-list';
+import { limits } from '../limits';
 import { addressLines } from './address-line';
 import type { ContactDraft } from './draft';
 import { nameOf } from './names';
@@ -14,10 +16,10 @@ export interface Entry {
   draft: ContactDraft;
   problems: Problem[];
   /**
-   * The hairdresser's word: `keep` it whatever the doubts, add it as a
-   * `separate` person though it seems to be here, or `skip` it.
+   * The hairdresser's word: `keep` it whatever the doubts, or add it as a
+   * `separate` person though it seems to be here already.
    */
-  choice?: 'keep' | 'separate' | 'skip';
+  choice?: 'keep' | 'separate';
 }
 
 function emailsIn(cell: string) {
@@ -30,6 +32,7 @@ function emailsIn(cell: string) {
   return whole && emails.length > 0 && emails.every(isEmail) ? emails : [text];
 }
 
+const MAX_TAG_CHARS = 60;
 // Groups that Google and Android put everybody in.
 const builtInGroup =
   /^(\* .*|my ?contacts|starred( in android)?|imported .*\d.*)$/i;
@@ -41,6 +44,14 @@ export function entryOf(raw: RawContact, country: Country): Entry {
     raw.emails.flatMap(emailsIn),
   ).sort((a, b) => Number(isEmail(b)) - Number(isEmail(a)));
   const [address = '', ...moreAddresses] = addressLines(raw.addresses, country);
+
+  const listed = distinctTags(raw.tags.map(tidyValue)).filter(
+    (tag) => tag && !builtInGroup.test(tag),
+  );
+  const tags = listed
+    .filter((tag) => tag.length <= MAX_TAG_CHARS)
+    .slice(0, limits.tags);
+  const surplusNumbers = numbers.splice(1 + limits.otherPhones);
 
   const draft: ContactDraft = {
     ...nameOf(raw),
@@ -55,10 +66,10 @@ export function entryOf(raw: RawContact, country: Country): Entry {
       ...raw.notes.map(tidyText),
       ...moreEmails.map((other) => `Other e-mail: ${other}`),
       ...moreAddresses.map((other) => `Other address: ${other}`),
+      ...surplusNumbers.map(({ stored }) => `Other number: ${stored}`),
+      ...listed.filter((tag) => !tags.includes(tag)),
     ]).join('\n'),
-    tags: distinct(raw.tags.map(tidyValue)).filter(
-      (tag) => !builtInGroup.test(tag),
-    ),
+    tags,
   };
   const doubts = new Map(numbers.map(({ stored, doubt }) => [stored, doubt]));
   const faults = distinct(raw.faults).map((message) => ({

@@ -103,9 +103,7 @@ export function readHeading(heading: string): Column {
     heading
       .replace(/whatsapp|iphone/gi, 'mobile')
       .replace(/([a-z])([A-Z\d])/g, '$1 $2')
-      .replace(/(phone|number)\b/gi, (word, _, at: number) =>
-        /t[eé]l[eé]$/i.test(heading.slice(0, at)) ? word : ` ${word}`,
-      )
+      .replace(/^(home|work|mobile|phone)(phone|number)$/i, '$1 $2')
       .replace(/['’]/g, ' '),
   );
   const label = kindAmong(words) ?? '';
@@ -113,3 +111,9 @@ export function readHeading(heading: string): Column {
   const set = /(\d+)[ _-]+[a-z]/i.exec(heading)?.[1] ?? '';
   return { role: roleOf(words, label), label, set };
 }
+
+/** Headings are looked for in this many rows from the top. */
+export const TOP_ROWS = 30;
+
+export const knownHeadings = (cells: readonly string[]) =>
+  cells.filter((cell) => cell && readHeading(cell).role !== 'skip').length;

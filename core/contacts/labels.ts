@@ -3,7 +3,7 @@ import { tidyLine } from './tidy';
 
 // The first kind that a label mentions wins: "Home Fax" is a fax.
 const kinds = {
-  Fax: 'fax telefax telecopie homefax workfax otherfax',
+  Fax: 'fax telefax telecopie homefax workfax otherfax faxhome faxwork',
   Pager: 'pager',
   Mobile:
     'mobile mob mobil cell cellphone cellular cellulaire iphone portable natel handy handynummer natelnummer mobiltelefon mobilnummer gsm whatsapp',
@@ -35,6 +35,7 @@ const MAX_LABEL_CHARS = 40;
 /** "CELL" and "* Portable" give "Mobile"; "Daughter's mobile" stays. */
 export function plainLabel(label: string): string {
   const own = tidyLine(label).replace(/^\* ?|^_\$!<|>!\$_$/g, '');
+  if (/^main$/i.test(own)) return 'Main';
   const words = foldedWords(own);
   const kind = words.every(wordKind) ? kindAmong(words) : undefined;
   return kind ?? tidyLine(own.slice(0, MAX_LABEL_CHARS));

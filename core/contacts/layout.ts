@@ -1,6 +1,13 @@
-import { type Column, column, readHeading, type Role } from './headings';
+import {
+  type Column,
+  column,
+  knownHeadings,
+  readHeading,
+  type Role,
+  TOP_ROWS,
+} from './headings';
 import { looksLikeNumber } from './raw-numbers';
-import { knownHeadings, type TableRow, TOP_ROWS } from './table';
+import type { TableRow } from './table';
 import { tidyValue } from './tidy';
 
 /** How a table is to be read. */
@@ -20,18 +27,51 @@ const holdsDetails = ({ cells }: TableRow) =>
   cells.some((cell) => looksLikeEmail(cell) || looksLikeNumber(cell));
 const filled = ({ cells }: TableRow) => cells.filter(Boolean).length;
 
-export const bodyOf = (
-  rows: readonly TableRow[],
-  { top, hasHeadings }: Pick<Layout, 'top' | 'hasHeadings'>,
-) => rows.slice(top + Number(hasHeadings));
+type Start = Pick<Layout, 'top' | 'hasHeadings'>;
 
-export const headingsOf = (
-  rows: readonly TableRow[],
-  { top, hasHeadings }: Pick<Layout, 'top' | 'hasHeadings'>,
-) => (hasHeadings && rows[top]?.cells) || [];
+export const headingsOf = (rows: readonly TableRow[], start: Start) =>
+  (start.hasHeadings && rows[start.top]?.cells) || [];
+
+const total = /^((grand |sub-?)?totals?|summe|gesamt)\b[\d\s.,:'’]*$/i;
+
+/** The rows that are contacts: no titles, totals or repeated headings. */
+export function bodyOf(rows: readonly TableRow[], start: Start) {
+  const headings = headingsOf(rows, start);
+  const isContact = ({ cells }: TableRow) =>
+    cells.some((cell, at) => cell !== headings[at]) &&
+    !(
+      total.test(cells.find(Boolean) ?? '') &&
+      total.test(cells.join(' ').trim())
+    );
+  return rows.slice(start.top).filter(isContact);
+}
+
+/** What an import passes over, so that the preview can say so. */
+export function unreadParts(rows: readonly TableRow[], layout: Layout) {
+  const body = bodyOf(rows, layout);
+  const read = new Set([...body, layout.hasHeadings && rows[layout.top]]);
+  return {
+    rows: rows.filter((row) => !read.has(row)).map(({ number }) => number),
+    columns: filledColumns(rows, layout)
+      .filter(({ at }) => layout.columns[at]?.role === 'skip')
+      .map(({ name }) => name),
+  };
+}
+
+/** The columns that hold anything, each with a name and its first values. */
+export function filledColumns(rows: readonly TableRow[], start: Start) {
+  const headings = headingsOf(rows, start);
+  return samplesOf(bodyOf(rows, start), 3)
+    .map((samples, at) => ({
+      at,
+      name: headings[at] || `Column ${at + 1}`,
+      samples,
+    }))
+    .filter(({ samples }) => samples.length > 0);
+}
 
 /** The first values of each column. */
-export function samplesOf(body: readonly TableRow[], count: number) {
+function samplesOf(body: readonly TableRow[], count: number) {
   const samples: string[][] = [];
   for (const { cells } of body) {
     cells.forEach((cell, at) => {

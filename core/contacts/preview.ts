@@ -12,7 +12,7 @@ import type { Country } from './phone';
 import { mapWork, partOf, type Work } from './work';
 
 /** `known` is a client already, or a repeat of an earlier row. */
-export type Verdict = 'new' | 'known' | 'attention' | 'skipped';
+export type Verdict = 'new' | 'known' | 'attention';
 
 export interface PreviewRow extends Entry {
   /** The entry's position among those given. */
@@ -66,7 +66,6 @@ function judge(
   claimed: ReadonlySet<KnownClient>,
 ): Pick<PreviewRow, 'verdict' | 'reason' | 'problems'> {
   const { choice, problems } = entry;
-  if (choice === 'skip') return { verdict: 'skipped', problems };
 
   const known =
     matches.find(isSame) ??

@@ -31,7 +31,7 @@ export const clientOf = (draft: ContactDraft): NewFields<'clients'> => ({
 
 // What is left of a letter that was saved in one encoding and read in another.
 const garbled =
-  /[\ufffd\x80-\x9f‚ƒ†‡ˆ‰˜¡-©¬¯±-³¶¸¹¼-¿×÷]|[ÃÂ][\xa0-\xbfŸœ–„]|\p{Ll}[ŽŠŸŒ]|\p{L}[?„”•™]\p{L}|\?\?|[À-ÿ]{5}/u;
+  /[\ufffd\x80-\x9f‚ƒ†‡ˆ‰˜¡-©¬¯±-³¶¸¹¼-¿×÷]|[ÃÂ][\xa0-\xbfŸœ–„]|\p{Ll}[ŽŠŸŒ]|\p{L}[ŽŠŸŒ]\p{Ll}|\p{L}[?„”•™]\p{L}|\?\?|[À-ÿ]{5}/u;
 
 export const looksGarbled = (text: string) =>
   /[^ ->@-~]/.test(text) && garbled.test(text);
@@ -76,8 +76,8 @@ export function problemsOf(
   for (const field of ['firstName', 'lastName', 'address'] as const) {
     const value = draft[field];
     if (looksGarbled(value)) {
-      query(field, 'Letters were lost, as the file is not in UTF-8', value);
-    } else if (field !== 'address' && /\d{3}|@/.test(value)) {
+      query(field, 'Some letters are garbled', value);
+    } else if (field !== 'address' && /\d{3}|[@<>=#[\]]/.test(value)) {
       query(field, 'This does not look like a name', value);
     }
   }

@@ -1,6 +1,7 @@
 import { plainLabel } from './labels';
 import { type Country, type PhoneReading, readPhone } from './phone';
 import type { RawPhone } from './raw-contact';
+import { isScientific, plainDigits } from './spreadsheet-digits';
 import { tidyValue } from './tidy';
 
 export interface LabelledNumber extends PhoneReading {
@@ -26,24 +27,9 @@ const numbersIn = (cell: string) =>
     .map((part) => part.trim())
     .filter(Boolean);
 
-const scientific = /^\+?(\d)[.,](\d+)E\+?(\d{1,2})$/i;
-
-/** Undoes what a spreadsheet does to a number that it takes for an amount. */
-function unformatted(text: string) {
-  const [, lead, decimals = '', exponent] = scientific.exec(text) ?? [];
-  if (lead && /^0*$/.test(decimals.slice(Number(exponent)))) {
-    const digits = decimals.slice(0, Number(exponent));
-    if (digits.length === Number(exponent)) return lead + digits;
-  }
-  return text
-    .replace(/^'/, '')
-    .replace(/^(\+?\d{6,}|\d{1,3}([,.'’ ]\d{3}){2,})[.,]00?$/, '$1')
-    .replace(/^\d{1,3}([,.'’]\d{3}){2,}$/, (whole) => whole.replace(/\D/g, ''));
-}
-
 function readNumber(text: string, country: Country) {
-  const plain = unformatted(text);
-  if (scientific.test(plain)) {
+  const plain = plainDigits(text);
+  if (isScientific(plain)) {
     const doubt =
       'A spreadsheet rounded this number to scientific notation, and its last digits are lost';
     return { stored: plain, doubt, mobile: false, remark: '' };
@@ -61,14 +47,16 @@ function readNumber(text: string, country: Country) {
     : { ...bare, remark: remark.replace(/^t[eé]l$/i, '') };
 }
 
+/** The lower, the better a main number. */
 function rank({ main, label, mobile, doubt, stored }: LabelledNumber) {
   if (main) return 0;
-  if (label === 'Fax' || label === 'Pager') return 9;
-  const words = digitCount(stored) === 0 ? 4 : 0;
-  if (label === 'Mobile') return words + (doubt ? 2 : 1);
+  if (label === 'Fax' || label === 'Pager') return 20;
+  const onlyWords = digitCount(stored) === 0 ? 10 : 0;
+  if (label === 'Mobile') return onlyWords + (doubt ? 3 : 1);
   // A mobile under a label such as "Daughter" is somebody else's.
-  const own = ['', 'Home', 'Work', 'Other'].includes(label);
-  return words + (mobile && own ? 1.5 : label === 'Work' || !own ? 4 : 3);
+  const own = ['', 'Main', 'Home', 'Work', 'Other'].includes(label);
+  if (own && mobile) return 2;
+  return onlyWords + (own && label !== 'Work' ? 4 : 5);
 }
 
 /** Every number once, with the one to ring first: the client's own mobile. */
@@ -93,10 +81,10 @@ export function readNumbers(
 /** Whether a cell with no heading holds a number, and not a date or a price. */
 export const looksLikeNumber = (cell: string) =>
   numbersIn(cell)
-    .map(unformatted)
+    .map(plainDigits)
     .some(
       (text) =>
-        scientific.test(text) ||
+        isScientific(text) ||
         (/^[+(\d][\d ()./+-]{6,22}$/.test(text) &&
           digitCount(text) >= MIN_DIGITS &&
           !/^(\d\d?[./-]\d\d?[./-]\d{4}|\d{4}[./-]\d\d[./-]\d\d)$/.test(text)),

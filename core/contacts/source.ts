@@ -1,8 +1,10 @@
+import { fullName } from '../clients/name';
 import { fileText } from './decode';
 import { type Entry, entryOf } from './entry';
 import { ContactFileError } from './file-error';
 import { bodyOf, guessLayout, type Layout } from './layout';
 import type { Country } from './phone';
+import { looksGarbled } from './problems';
 import type { RawContact } from './raw-contact';
 import { readTable, type TableRow } from './table';
 import { tableContacts } from './table-contacts';
@@ -32,11 +34,30 @@ export function* openContactFile(bytes: Uint8Array): Work<Source> {
   return { rows, layout };
 }
 
+/** Where many accents are plainly wrong, those that look right are wrong too. */
+function checkLetters(entries: Entry[]) {
+  const accented = entries
+    .map(({ draft }) => fullName(draft))
+    .filter((name) => /[^ -~]/.test(name));
+  const garbled = accented.filter(looksGarbled);
+  if (garbled.length > Math.max(1, accented.length / 4)) {
+    throw new ContactFileError(
+      `This file’s accented letters come out garbled, as in “${garbled[0]}”. Save it again as “CSV UTF-8”.`,
+    );
+  }
+}
+
 export function* entriesOf(source: Source, country: Country): Work<Entry[]> {
-  const contacts =
-    'rows' in source
-      ? yield* partOf(tableContacts(source.rows, source.layout), 0, 0.2)
-      : source.contacts;
-  const reading = mapWork(contacts, (contact) => entryOf(contact, country));
-  return yield* partOf(reading, 0.2, 1);
+  const read = (contacts: RawContact[]) =>
+    mapWork(contacts, (contact) => entryOf(contact, country));
+  if ('contacts' in source) return yield* read(source.contacts);
+
+  const contacts = yield* partOf(
+    tableContacts(source.rows, source.layout),
+    0,
+    0.2,
+  );
+  const entries = yield* partOf(read(contacts), 0.2, 1);
+  checkLetters(entries);
+  return entries;
 }

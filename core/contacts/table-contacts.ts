@@ -3,6 +3,7 @@ import { checkContactCount } from './file-error';
 import { type Column, MAIN_NUMBER, type Role } from './headings';
 import { bodyOf, headingsOf, type Layout } from './layout';
 import { type RawAddress, type RawContact, rawContact } from './raw-contact';
+import { plainDigits } from './spreadsheet-digits';
 import type { TableRow } from './table';
 import { tidyValue } from './tidy';
 import { mapWork, type Work } from './work';
@@ -30,7 +31,7 @@ function addressOf(cells: Cell[]): RawAddress {
   );
   const street = lines.reduce((joined, { role, text }, at) => {
     const sameLine = [role, lines[at - 1]?.role].includes('houseNumber');
-    const own = role === 'houseNumber' ? text.replace(/\.0$/, '') : text;
+    const own = role === 'houseNumber' ? plainDigits(text) : text;
     return joined + (sameLine && at === 1 ? ' ' : '\n') + own;
   }, '');
   return {
@@ -151,17 +152,13 @@ function contactOfCells(cells: Cell[]): RawContact {
   });
 }
 
-/** One contact for each row below the headings, but for the headings repeated. */
+/** One contact for each row of the table's body. */
 export function tableContacts(
   rows: readonly TableRow[],
   layout: Layout,
 ): Work<RawContact[]> {
   const headings = headingsOf(rows, layout);
-  const body = bodyOf(rows, layout).filter(
-    ({ cells }) =>
-      cells.length !== headings.length ||
-      cells.some((cell, at) => cell !== headings[at]),
-  );
+  const body = bodyOf(rows, layout);
   checkContactCount(body.length);
   // A column that many rows fill merely lacks a heading.
   const longRows = body.filter(({ cells }) => cells.length > headings.length);

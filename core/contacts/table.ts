@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { checkContactCount, ContactFileError } from './file-error';
-import { readHeading } from './headings';
+import { knownHeadings, TOP_ROWS } from './headings';
 import type { Work } from './work';
 
 export interface TableRow {
@@ -9,8 +9,6 @@ export interface TableRow {
   cells: string[];
 }
 
-/** Headings are looked for in this many rows from the top. */
-export const TOP_ROWS = 30;
 const MAX_COLUMNS = 1000;
 const WINDOW_CHARS = 200_000;
 // On a tie the comma loses, as it also stands inside names and addresses.
@@ -19,11 +17,6 @@ const separators = ['\t', ';', '|', ','];
 /** The apostrophe or ="…" that keeps a cell text in a spreadsheet is not data. */
 const unguarded = (cell: string) =>
   cell.trim().replace(/^'(?='*[=+\-@])|^="(.*)"$/, '$1');
-
-export const knownHeadings = (cells: readonly string[]) =>
-  cells
-    .slice(0, MAX_COLUMNS)
-    .filter((cell) => readHeading(cell).role !== 'skip').length;
 
 // Papa's own guess is misled by title rows, and gives up on a single column.
 function bestSeparator(text: string) {
@@ -45,7 +38,7 @@ function bestSeparator(text: string) {
   return separators[scores.indexOf(Math.max(...scores))];
 }
 
-/** The rows of a CSV file that hold anything, whatever its separator. */
+/** The rows of a CSV file that hold a letter or a digit, whatever its separator. */
 export function* readTable(whole: string): Work<TableRow[]> {
   const [hint = '', stated] = /^"?sep=(.)"?[,;\t ]*\n/i.exec(whole) ?? [];
   const text = whole.slice(hint.length);
@@ -70,7 +63,7 @@ export function* readTable(whole: string): Work<TableRow[]> {
         number += 1;
         const cells = data.map(unguarded);
         while (cells[cells.length - 1] === '') cells.pop();
-        if (cells.length > 0) rows.push({ number, cells });
+        if (/[\p{L}\p{N}]/u.test(cells.join(''))) rows.push({ number, cells });
       },
     });
     if (read === 0) {

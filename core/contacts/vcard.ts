@@ -100,7 +100,7 @@ export function* readVCards(text: string): Work<RawContact[]> {
       if (card) close(card);
       card = null;
     } else if (wanted.has(name)) {
-      // Files joined with no line break between them hide a card's BEGIN.
+      // Joining files can hide a card's BEGIN behind the last card's END.
       card ??= { properties: [], faults: [] };
       try {
         card.properties.push(readProperty(line));
