@@ -77,3 +77,9 @@ export function onlyUnpaidVisitId(ledger: Ledger) {
   );
   return first && !second ? first.id : null;
 }
+
+/** The balance that would be left once this visit is done and paid for. */
+export function otherBalanceCents(ledger: Ledger, visit: Charge) {
+  const toCharge = visit.status === 'scheduled' ? visit.totalCents : 0;
+  return balanceCents(ledger) + toCharge - billsOf(ledger)(visit).dueCents;
+}

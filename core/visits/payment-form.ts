@@ -1,14 +1,6 @@
 import type { z } from 'zod';
 import { typedPrice } from '../money/price';
 import { paymentFields } from '../records/schemas';
-import type { PaymentMethod } from '../records/types';
-
-export const methodLabels: Record<PaymentMethod, string> = {
-  cash: 'Cash',
-  card: 'Card',
-  transfer: 'Transfer',
-  other: 'Other',
-};
 
 /** From the form's fields, as typed, to the fields of a payment. */
 export const paymentForm = (currency: string) =>

@@ -1,3 +1,5 @@
+import type { GalleryPhoto } from '../records/types';
+
 /** Sharp on any phone screen, and far smaller than the camera’s file. */
 const PHOTO_EDGE_PX = 2560;
 export const PHOTO_QUALITY = 0.85;
@@ -15,10 +17,12 @@ export const photoFolder = (userId: string) => `photos/${userId}/`;
 export const photoPath = (userId: string, photoId: string) =>
   `${photoFolder(userId)}${photoId}.jpg`;
 
-/** A row may name any path, so only one in the user's own folder is followed. */
-export const isOwnPhoto = (photo: { userId: string; localPath: string }) =>
-  photo.localPath.startsWith(photoFolder(photo.userId)) &&
-  /^[\w-]+\.jpg$/.test(photo.localPath.slice(photoFolder(photo.userId).length));
+export const photoIdOf = (path: string) => /([^/]+)\.jpg$/.exec(path)?.[1];
+
+/** A synced row may name any path, so only the one made for it is followed. */
+export const hasOwnPath = (
+  photo: Pick<GalleryPhoto, 'id' | 'userId' | 'localPath'>,
+) => photo.localPath === photoPath(photo.userId, photo.id);
 
 /** What the receiver of a shared photo sees as its name. */
 export const sharedName = (index: number) => `photo-${index + 1}.jpg`;

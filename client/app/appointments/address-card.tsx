@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  hasAddress,
+  sameAddress,
+} from '@roundbrush/core/clients/carry-address';
+import { statusOf } from '@roundbrush/core/places/location';
+import type { Appointment, Client } from '@roundbrush/core/records/types';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { AddressStatusLine } from '@/components/address/address-status-line';
+import { Callout } from '@/components/callout';
+import { Card } from '@/components/card';
+import { Fact } from '@/components/fact';
+
+/** Where to go, and how to get in. */
+export function AddressCard({
+  visit,
+  client,
+}: {
+  visit: Appointment;
+  client: Client;
+}) {
+  const { navigate } = useNavigation();
+  const fix = () => navigate('Booking', { editId: visit.id });
+  const status = statusOf(visit);
+  const away = hasAddress(client) && !sameAddress(visit, client);
+  return (
+    <Card>
+      {status ? (
+        <Fact
+          icon={MapPin}
+          label="Address"
+          text={visit.address || 'Set by hand'}
+        />
+      ) : (
+        <Callout
+          tone="warning"
+          text="No address"
+          action={{ label: 'Fix address', onPress: fix }}
+        />
+      )}
+      {status && status !== 'house' && status !== 'manual' && (
+        <AddressStatusLine location={visit} onFix={fix} />
+      )}
+      {client.accessNotes ? (
+        <Fact
+          icon={KeyRound}
+          label={away ? 'Access notes, for their home address' : 'Access notes'}
+          text={client.accessNotes}
+        />
+      ) : null}
+    </Card>
+  );
+}
