@@ -20,6 +20,7 @@ export interface Entry {
    * `separate` person though it seems to be here already.
    */
   choice?: 'keep' | 'separate';
+  mendedByHand?: boolean;
 }
 
 function emailsIn(cell: string) {

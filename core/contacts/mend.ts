@@ -1,12 +1,17 @@
+import { fullName } from '../clients/name';
 import type { ContactDraft } from './draft';
 import { contactOf, type Entry, entryOf } from './entry';
 import type { Country } from './phone';
+import type { PreviewRow } from './preview';
+import { mapWork } from './work';
 
 /** Stands in for the half of a name that the hairdresser does not know. */
 const NO_NAME = '–';
 
 export const canBeSaved = ({ problems }: Entry) =>
   !problems.some(({ blocking }) => blocking);
+
+export const hasName = ({ draft }: Entry) => fullName(draft) !== '';
 
 /** The entry with what was typed over it, read and checked afresh. */
 export const mended = (entry: Entry, typed: ContactDraft, country: Country) =>
@@ -21,7 +26,7 @@ const isWords = (number: string) =>
  */
 export function keptAsItIs(entry: Entry, country: Country): Entry {
   const { draft, problems } = entry;
-  if (!draft.firstName && !draft.lastName) return entry;
+  if (!hasName(entry)) return entry;
 
   const contact = contactOf(draft);
   const phones = contact.phones.filter(({ value }) => value);
@@ -45,4 +50,35 @@ export function keptAsItIs(entry: Entry, country: Country): Entry {
     country,
   );
   return canBeSaved(kept) ? { ...kept, choice: 'keep' } : entry;
+}
+
+/** The entries, with those of `rows` waved through. */
+export function keepingAll(
+  entries: readonly Entry[],
+  rows: readonly PreviewRow[],
+  country: Country,
+) {
+  const chosen = new Set(rows.map(({ index }) => index));
+  return mapWork(entries, (entry, index) =>
+    chosen.has(index) ? keptAsItIs(entry, country) : entry,
+  );
+}
+
+/**
+ * What saving a mended row makes of it. It overrules only what the hairdresser
+ * was shown: a likeness that the mending itself brings up is still queried.
+ */
+export function settled(
+  row: PreviewRow,
+  entry: Entry,
+  country: Country,
+): Entry {
+  const overruled =
+    entry.problems.length > 0 || row.problems.some(({ field }) => !field);
+  const usual = row.choice ?? (overruled ? 'keep' : undefined);
+  return {
+    ...keptAsItIs(entry, country),
+    choice: row.verdict === 'known' ? 'separate' : usual,
+    mendedByHand: true,
+  };
 }

@@ -146,3 +146,13 @@ export function* previewOf(
   });
   return yield* partOf(judging, 0.5, 1);
 }
+
+export function byVerdict(rows: readonly PreviewRow[]) {
+  const groups: Record<Verdict, PreviewRow[]> = {
+    new: [],
+    attention: [],
+    known: [],
+  };
+  for (const row of rows) groups[row.verdict].push(row);
+  return groups;
+}

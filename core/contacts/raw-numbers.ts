@@ -31,7 +31,7 @@ function readNumber(text: string, country: Country) {
   const plain = plainDigits(text);
   if (isScientific(plain)) {
     const doubt =
-      'A spreadsheet rounded this number to scientific notation, and its last digits are lost';
+      'A spreadsheet wrote this number in scientific notation, which lost digits';
     return { stored: plain, doubt, mobile: false, remark: '' };
   }
   const whole = readPhone(plain, country);

@@ -30,12 +30,16 @@ export interface Preview extends Batch {
 export type ImportStep =
   | { name: 'start'; failure?: string; refused?: boolean }
   | { name: 'ticking'; contacts: ListedEntry[]; limited: boolean }
-  | { name: 'columns'; title: string; table: Table; from?: Preview }
+  | { name: 'columns'; title: string; table: Table; preview?: Preview }
   | { name: 'preview'; preview: Preview }
   | { name: 'done'; preview: Preview; importId: string };
 
 export const rowsToAdd = ({ rows, leftOut }: Preview) =>
   rows.filter(({ verdict, index }) => verdict === 'new' && !leftOut.has(index));
+
+/** Whether leaving would lose something that was mended and not yet saved. */
+export const hasMends = ({ rows }: Preview) =>
+  rows.some(({ verdict, mendedByHand }) => mendedByHand && verdict !== 'known');
 
 /** Leads from a file or the phone's contacts, through a preview, to new clients. */
 export function useImport(run: RunJob) {
