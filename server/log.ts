@@ -4,7 +4,7 @@ import { destination, type LevelWithSilent, pino } from 'pino';
 const masked = (text: string) => text.replace(/".*"|\S+@\S+/gs, '[hidden]');
 
 /** Leaves out the other properties of an error, which may hold whole rows. */
-function describeError(error: unknown) {
+export function describeError(error: unknown) {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.name,

@@ -1,6 +1,6 @@
+import type { z } from 'zod';
 import { fieldGroups, type TableName, tableFields } from '../records/tables';
 import { type Checked, validateFields } from '../records/validate';
-import type { z } from 'zod';
 
 export type Values = Record<string, unknown>;
 
@@ -59,8 +59,9 @@ function groupsOf(table: TableName): string[][] {
   return [...groups, ...alone.map((field) => [field])];
 }
 
-// The rest of such a field's group only describes it.
-const leadingFields = ['address', 'baseAddress', 'status'];
+/** The field, if any, that the rest of its group only describes. */
+const leadOf = (fields: string[]) =>
+  fields.find((field) => ['address', 'baseAddress', 'status'].includes(field));
 
 // Both sides have been through the schema, which puts keys in one order.
 const same = (a: unknown, b: unknown) =>
@@ -88,7 +89,7 @@ function normalised(table: TableName, values: Values): Values {
 
 /** What an edit asks for. A new address never keeps the old coordinates. */
 function wanted(group: string[], stored: Values, sent: Values): Values {
-  const lead = group.find((field) => leadingFields.includes(field));
+  const lead = leadOf(group);
   const replaced = lead && lead in sent && !same(sent[lead], stored[lead]);
   const unsent = (field: string) => (replaced ? null : stored[field]);
   return Object.fromEntries(
@@ -99,13 +100,12 @@ function wanted(group: string[], stored: Values, sent: Values): Values {
 /** Judges a group that this edit and an earlier arrival both changed. */
 function wins(
   stored: Versioned,
-  ours: string[],
-  theirs: string[],
+  { ours, theirs, changes }: Record<'ours' | 'theirs' | 'changes', string[]>,
   edited: number,
 ) {
-  // A move beats coordinates found for the old address, however much later.
-  const lead = [...ours, ...theirs].find((f) => leadingFields.includes(f));
+  const lead = leadOf(changes);
   if (!lead) return edited >= latest(stored, theirs, 'edited');
+  // A move beats coordinates found for the old address, however much later.
   if (ours.includes(lead) !== theirs.includes(lead)) return ours.includes(lead);
   return edited >= timesOf(stored, lead).edited;
 }
@@ -144,7 +144,7 @@ export function mergeEdit(
     const changes = differing(group, stored.fields, values);
     if (changes.length > 0 && theirs.length > 0) {
       if (ours.length === 0) continue;
-      if (!wins(stored, ours, theirs, edited)) {
+      if (!wins(stored, { ours, theirs, changes }, edited)) {
         outcome = 'conflict';
         continue;
       }
