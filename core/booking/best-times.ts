@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
 } from '../time/calendar';
 import { localDateOf } from '../time/zone';
-import { driveBetween, type Travel } from '../travel/rule';
+import { doubting, driveBetween } from '../travel/rule';
 import { type Day, dayOf, type Schedule } from './availability';
 import { COST, drivingCost, placingCost } from './costs';
 import { type Preference, suitingRanges } from './preferences';
@@ -25,6 +25,8 @@ export interface Wish extends Need {
   people: readonly Preference[];
   /** Looks on both sides of this date instead of in the next two weeks. */
   around?: LocalDate | null;
+  /** The day that a visit is being moved from. */
+  notOn?: LocalDate | null;
 }
 
 export interface Proposal extends Pick<Opening, 'previous' | 'next'> {
@@ -44,17 +46,6 @@ export function horizonOf(today: LocalDate, around?: LocalDate | null) {
   return datesFrom(first > today ? first : today, 2 * WEEK + 1);
 }
 
-/** As if every estimated drive turned out a good deal longer. */
-export const doubting = <T extends Travel>(travel: T): T => ({
-  ...travel,
-  drive(from, to) {
-    const drive = travel.drive(from, to);
-    return drive.estimated
-      ? { ...drive, durationS: drive.durationS * 1.25 + 60 }
-      : drive;
-  },
-});
-
 function bestOfDay(day: Day, wish: Wish, schedule: Schedule, from: number) {
   const suiting = suitingRanges(day.date, wish.people, schedule.timeZone);
   const safe = openingsOf(day, wish, doubting(schedule), from);
@@ -67,11 +58,12 @@ function bestOfDay(day: Day, wish: Wish, schedule: Schedule, from: number) {
       const part = rangeAt(start, suiting);
       if (!part) continue;
       const overruns = start + wish.durationMin * MINUTE_MS > part.end;
+      const sure = openingAt(start, safe);
       const cost =
         driving +
-        placingCost(start, opening, schedule.bufferMin) +
+        placingCost(start, sure ?? opening, schedule.bufferMin) +
         (overruns ? COST.pastPreferredPart : 0) +
-        (openingAt(start, safe) ? 0 : COST.restingOnEstimate);
+        (sure ? 0 : COST.restingOnEstimate);
       if (!best || cost < best.cost) {
         best = { date: day.date, start, previous, next, cost };
       }
@@ -93,6 +85,7 @@ export function bestTimes(wish: Wish, schedule: Schedule, now: number) {
       : COST.dayOfWaiting * daysBetween(today, date);
 
   const ranked = horizonOf(today, wish.around)
+    .filter((date) => date !== wish.notOn)
     .flatMap((date): Proposal | [] => {
       const best = bestOfDay(
         dayOf(date, schedule),

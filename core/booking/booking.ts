@@ -29,6 +29,15 @@ export interface Booking {
   stopId: string | null;
 }
 
+export const newPerson = (clientId: string, lines: Line[]): Person => ({
+  clientId,
+  visit: null,
+  lines,
+  needsNote: '',
+  pauseMin: 0,
+  newTerms: [],
+});
+
 const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
 
 /** A visit made through the API may have a time and a total but no services. */

@@ -14,17 +14,17 @@ export const COST = {
   emptyDayShare: 0.4,
   unknownDetour: 15,
   scrapMinute: 0.1,
-  splitGap: 0.5,
+  minuteOfWaiting: 0.01,
   minuteOffCentre: 0.003,
   dayOfWaiting: 0.1,
   dayFromTarget: 2,
   pastPreferredPart: 60,
   restingOnEstimate: 5,
-  neighbour: 4,
 };
 
 /** A gap shorter than a quick cut and the drive to it cannot be sold. */
 const USEFUL_GAP_MIN = 40;
+const NEIGHBOUR_REACH = 3;
 
 /**
  * Added driving alone would fill each day with whoever calls next. Counting the
@@ -47,7 +47,7 @@ export function drivingCost(
   if (drives.length === 0) return detourMin;
   const mean = drives.reduce((a, b) => a + b) / drives.length;
   // Next door to one stop is near enough, however far the others lie.
-  return detourMin + Math.min(mean, COST.neighbour * Math.min(...drives));
+  return detourMin + Math.min(mean, NEIGHBOUR_REACH * Math.min(...drives));
 }
 
 /** Favours a start that leaves either no idle time or enough for a visit. */
@@ -68,5 +68,9 @@ export function placingCost(
   if (!opening.previous && !opening.next) {
     return wasted + COST.minuteOffCentre * Math.abs(before - after);
   }
-  return scraps.length > 0 ? wasted : COST.splitGap;
+  const waitMin = Math.min(
+    opening.previous ? before : Infinity,
+    opening.next ? after : Infinity,
+  );
+  return wasted + COST.minuteOfWaiting * waitMin;
 }

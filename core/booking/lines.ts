@@ -1,6 +1,3 @@
-import { z } from 'zod';
-import { typedPrice } from '../money/price';
-import { appointmentServiceFields } from '../records/schemas';
 import type { AppointmentService, Client, Service } from '../records/types';
 
 /** One service of one visit, with its own duration and price. */
@@ -67,13 +64,3 @@ export const mergeTerms = (...lists: (readonly Terms[])[]) =>
   [
     ...new Map(lists.flat().map((terms) => [terms.serviceId, terms])).values(),
   ].filter((terms) => terms.durationMin !== null || terms.priceCents !== null);
-
-const { nameSnapshot, durationMin } = appointmentServiceFields.shape;
-
-/** From the fields of a line, as typed, to its values. */
-export const lineForm = (currency: string) =>
-  z.object({
-    nameSnapshot,
-    durationMin: z.string().transform(Number).pipe(durationMin),
-    priceCents: typedPrice(currency),
-  });

@@ -1,8 +1,9 @@
 import { addDays } from '../time/calendar';
 import { clockMinutesOf, instantAt, localDateOf } from '../time/zone';
+import { doubting } from '../travel/rule';
 import type { Stop } from '../travel/stops';
 import { dayOf, type Schedule, without } from './availability';
-import { minutesOf } from './ranges';
+import { minutesOf, rangeAt } from './ranges';
 import { type Need, openingsOf, STEP_MS } from './slots';
 
 /** How far a search for room looks before it gives up. */
@@ -45,3 +46,23 @@ export const nearestStartFor = (stop: Stop, schedule: Schedule, now: number) =>
     ),
     now,
   );
+
+/**
+ * Where to start in the free gap that was tapped at `tapped`, once the drive is
+ * known. If the stop does not fit there, it stays put and gets its warnings.
+ */
+export function startInGap(
+  tapped: number,
+  need: Need,
+  schedule: Schedule,
+  now: number,
+) {
+  const { gaps } = dayOf(localDateOf(tapped, schedule.timeZone), schedule);
+  const gap = rangeAt(tapped, gaps);
+  if (!gap) return tapped;
+  for (const view of [doubting(schedule), schedule]) {
+    const start = nearestStart(tapped, need, view, Math.max(now, gap.start));
+    if (start !== null && start < gap.end) return start;
+  }
+  return tapped;
+}

@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
 import type { Appointment } from '../records/types';
-import { addDays, daysBetween } from '../time/calendar';
+import { addDays, daysBetween, type LocalDate } from '../time/calendar';
 import { clockMinutesOf, instantAt, localDateOf } from '../time/zone';
 import { type Schedule, without } from './availability';
 import { type Booking, type Person, stayOf, visitIdsOf } from './booking';
+import { DEFAULT_INTERVAL_DAYS, usualIntervalDays } from './habits';
 import { overlaps, spanOf } from './ranges';
 import { type Warning, warningsFor } from './warnings';
 import { visitsOf } from './writes';
@@ -19,13 +20,21 @@ export const repeatLimits = {
   visits: { min: 2, max: 52 },
 };
 
+/** A first suggestion, from how often the client has been seen. */
+export function usualRepeat(history: readonly Appointment[]): Repeat {
+  const days = usualIntervalDays(history) ?? DEFAULT_INTERVAL_DAYS;
+  return {
+    everyWeeks: Math.min(Math.round(days / 7), repeatLimits.everyWeeks.max),
+    visits: 4,
+  };
+}
+
 /** The same time on the wall clock, whatever the clocks do in between. */
+export const sameTimeOn = (date: LocalDate, start: number, timeZone: string) =>
+  instantAt(date, clockMinutesOf(start, timeZone), timeZone);
+
 const daysLater = (start: number, days: number, timeZone: string) =>
-  instantAt(
-    addDays(localDateOf(start, timeZone), days),
-    clockMinutesOf(start, timeZone),
-    timeZone,
-  );
+  sameTimeOn(addDays(localDateOf(start, timeZone), days), start, timeZone);
 
 /** The bookings that follow the first of a repeat. */
 export const repeatsOf = (first: Booking, repeat: Repeat, timeZone: string) =>

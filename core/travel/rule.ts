@@ -23,6 +23,17 @@ export const travelOf = (profile: Profile, drive: DriveLookup): Travel => ({
   drive,
 });
 
+/** As if every estimated drive turned out a good deal longer. */
+export const doubting = <T extends Travel>(travel: T): T => ({
+  ...travel,
+  drive(from, to) {
+    const drive = travel.drive(from, to);
+    return drive.estimated
+      ? { ...drive, durationS: drive.durationS * 1.25 + 60 }
+      : drive;
+  },
+});
+
 export const samePoint = (a: Point, b: Point) =>
   a.lat === b.lat && a.lng === b.lng;
 

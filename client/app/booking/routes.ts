@@ -1,15 +1,11 @@
+import type { BookingRequest } from '@/hooks/booking/draft';
 import type { Flow } from '../navigation/flow';
+import { Booking } from './booking';
 
 export interface BookingParams {
-  Booking:
-    | {
-        clientId?: string;
-        start?: number;
-        date?: string;
-        editId?: string;
-        againId?: string;
-      }
-    | undefined;
+  Booking: BookingRequest | undefined;
 }
 
-export const bookingFlow: Flow<BookingParams> = { screens: {} };
+export const bookingFlow: Flow<BookingParams> = {
+  screens: { Booking: () => Booking },
+};
