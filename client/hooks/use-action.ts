@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { showFailure } from '@/services/notices';
+import { isAsking } from './use-question';
 
 /** Runs `action` one at a time, so a double tap acts once. Shows a failure. */
 export function useAction(action: () => unknown) {
@@ -9,8 +10,8 @@ export function useAction(action: () => unknown) {
   async function run() {
     if (running.current) return;
     running.current = true;
-    // Quick work ends before a spinner could do more than flicker.
-    const spinner = setTimeout(() => setBusy(true), 150);
+    // No spinner for quick work, or while a dialog waits for the user.
+    const spinner = setTimeout(() => setBusy(!isAsking()), 150);
     try {
       await action();
     } catch (error) {

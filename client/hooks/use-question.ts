@@ -40,3 +40,5 @@ export async function confirm({
 
 export const useQuestion = () =>
   useSyncExternalStore(asked.subscribe, asked.get);
+
+export const isAsking = () => asked.get() !== null;

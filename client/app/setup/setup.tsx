@@ -30,7 +30,7 @@ const steps = [
 
 export function Setup() {
   const styles = useStyles();
-  const { draft, change, finish } = useSetup();
+  const { draft, change, locateHome, finish } = useSetup();
   const signOut = useSignOut();
   const [step, setStep] = useState(0);
   const [refusedStep, setRefusedStep] = useState<number>();
@@ -45,9 +45,10 @@ export function Setup() {
   ][step];
   const error = (refusedStep === step && problem) || undefined;
 
-  function goOn() {
+  async function goOn() {
     if (problem) return setRefusedStep(step);
-    return last ? finish() : setStep(step + 1);
+    if (last) await finish();
+    else if (step !== 1 || (await locateHome())) setStep(step + 1);
   }
 
   // Android's Back button would otherwise close the app, and lose the answers.

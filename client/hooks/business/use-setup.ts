@@ -1,9 +1,14 @@
 import { guessRegion } from '@roundbrush/core/business/regions';
 import { rowsFromWeek, usualWeek } from '@roundbrush/core/business/week-hours';
-import { homeFields, typedLocation } from '@roundbrush/core/places/location';
+import {
+  answeredLocation,
+  homeFields,
+  typedLocation,
+} from '@roundbrush/core/places/location';
 import { useState } from 'react';
 import { device } from '@/services/device';
 import { useAccount } from '../use-account';
+import { useApi } from '../use-api';
 import { create, useSave } from '../use-save';
 
 const firstDraft = () => ({
@@ -18,6 +23,7 @@ export type SetupDraft = ReturnType<typeof firstDraft>;
 
 export function useSetup() {
   const save = useSave();
+  const api = useApi();
   const { user } = useAccount();
   const [draft, setDraft] = useState(firstDraft);
 
@@ -35,5 +41,21 @@ export function useSetup() {
 
   const change = (part: Partial<SetupDraft>) =>
     setDraft((before) => ({ ...before, ...part }));
-  return { draft, change, finish };
+
+  /** Looks up a home base that was typed out. False if it needs another look. */
+  async function locateHome() {
+    const { address, addressStatus } = draft.home;
+    if (!address || addressStatus !== 'pending') return true;
+    // With no answer it stays pending, and is looked up later.
+    const reply = await api.geocode({ address }).catch(() => null);
+    if (!reply) return true;
+    setDraft((now) =>
+      now.home.address === address
+        ? { ...now, home: answeredLocation(address, reply) }
+        : now,
+    );
+    return reply.match !== null;
+  }
+
+  return { draft, change, locateHome, finish };
 }

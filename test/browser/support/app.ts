@@ -75,6 +75,14 @@ export async function driveApp(page: Page) {
       await role('radio', time).click();
     },
 
+    /** Picks "YYYY-MM-DD" in the open date picker, within the month shown. */
+    pickDate(date: string) {
+      const [year, month, day] = date.split('-').map(Number);
+      return page
+        .getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`)
+        .click();
+    },
+
     /** The calls, texts, e-mails and directions handed to other apps. */
     openedLinks: () => page.evaluate(() => globalThis.openedLinks ?? []),
 
