@@ -11,7 +11,11 @@ import { Card } from '@/components/card';
 import { MenuSheet } from '@/components/menu-sheet';
 import { Screen } from '@/components/screen';
 import { useRow } from '@/hooks/use-records';
+import { HistoryTab } from '../appointments/history-tab';
+import { GalleryTab } from '../gallery/gallery-tab';
 import type { ScreenProps } from '../navigation/flows';
+import { NotesTab } from '../notes/notes-tab';
+import { PaymentsTab } from '../payments/payments-tab';
 import { useStyles } from './client-detail-styles';
 import { ClientGone } from './detail/client-gone';
 import { ClientHeader } from './detail/client-header';
@@ -76,6 +80,10 @@ export function ClientDetail({
           )}
         </InfoTab>
       )}
+      {tab === 'history' && <HistoryTab clientId={clientId} />}
+      {tab === 'payments' && <PaymentsTab clientId={clientId} />}
+      {tab === 'notes' && <NotesTab clientId={clientId} />}
+      {tab === 'gallery' && <GalleryTab clientId={clientId} />}
       {sheet === 'menu' && (
         <MenuSheet
           title={fullName(client)}
