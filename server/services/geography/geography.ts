@@ -21,3 +21,6 @@ export interface Geography extends Addresses {
   drives(pairs: Pair[]): Promise<Drive[]>;
   close(): Promise<void>;
 }
+
+/** An engine is down for now. The phone keeps what it has, and asks again. */
+export class EngineDown extends Error {}
