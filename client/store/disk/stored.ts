@@ -11,7 +11,7 @@ import type { Pages } from './page';
 
 export const STORAGE_VERSION = 1;
 
-export type StoredRow = Row | Tombstone;
+export type StoredRow = Row | (Tombstone & { mergedInto?: string });
 
 export const isLive = (row: StoredRow | null | undefined): row is Row =>
   row != null && !('deleted' in row);

@@ -2,6 +2,7 @@ import { tableNames } from '@roundbrush/core/records/tables';
 import { isDerived } from '@roundbrush/core/sync/record-kinds';
 import { toIso } from '@roundbrush/core/time/calendar';
 import type { Device } from '../device';
+import type { TableReader } from '../diary/row-set';
 import type { View } from '../diary/view';
 import { appended, itemsOf } from '../disk/page';
 import {
@@ -11,6 +12,18 @@ import {
   withLists,
   withProgress,
 } from '../disk/stored';
+import { recordName } from './record-name';
+
+/** The living client that a deleted one was merged into, by however many steps. */
+function heirOf(rows: TableReader, id: string) {
+  const line = new Set([id]);
+  for (const link of line) {
+    const row = rows.get(link);
+    if (isLive(row)) return link;
+    if (row?.mergedInto) line.add(row.mergedInto);
+  }
+  return undefined;
+}
 
 /**
  * What is stored on learning that the server went back to a backup: every row
@@ -40,10 +53,11 @@ export function afterRestore(view: View, stored: Stored, device: Device) {
           fields: { ...row },
         });
       } else {
-        deletes.push({ kind: 'delete', ...target, updatedAt: now });
+        deletes.push({ kind: 'delete', ...target, updatedAt: now, mergeInto: heirOf(rows, id) });
       }
     }
   }
+  for (const write of puts) write.record = recordName(confirmed, write);
   const unsent = queued.filter((write) => !write.reoffer);
   const queue = appended([], [...puts, ...deletes, ...unsent]);
   return withProgress(withLists(stored, { queue, 'travel-legs': [] }), {
