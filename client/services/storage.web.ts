@@ -7,9 +7,19 @@ import {
 } from 'idb-keyval';
 import type { Storage } from './storage-types';
 
+const STORE_NAME = 'diaries';
+
 // AsyncStorage's web build is localStorage, which ends at 5 MB.
-const database = createStore('roundbrush', 'diaries');
+const database = createStore('roundbrush', STORE_NAME);
 const otherTabs = new BroadcastChannel('roundbrush-diaries');
+
+// By default a transaction completes before the system has written it out.
+const durableTransaction = () =>
+  database('readonly', ({ transaction: { db } }) =>
+    db
+      .transaction(STORE_NAME, 'readwrite', { durability: 'strict' })
+      .objectStore(STORE_NAME),
+  );
 
 export const storage: Storage = {
   keys: () => keys<string>(database),
@@ -18,16 +28,18 @@ export const storage: Storage = {
   remove: (unwanted) => delMany(unwanted, database),
 
   // One transaction, so no other tab can write between the check and the head.
-  commit: ({ put, head, expected, remove }) =>
-    database('readwrite', async (entries) => {
-      const current = await promisifyRequest(entries.get(head[0]));
-      if ((current ?? null) !== expected) return false;
-      for (const [key, text] of [...put, head]) entries.put(text, key);
-      for (const key of remove) entries.delete(key);
-      await promisifyRequest(entries.transaction);
-      otherTabs.postMessage(null);
-      return true;
-    }),
+  async commit({ put, head, expected, remove }) {
+    const entries = await durableTransaction();
+    const current = await promisifyRequest(entries.get(head[0]));
+    if ((current ?? null) !== expected) return false;
+    for (const [key, text] of [...put, head]) entries.put(text, key);
+    for (const key of remove) entries.delete(key);
+    await promisifyRequest(entries.transaction);
+    otherTabs.postMessage(null);
+    // Asks the browser never to clear the diary to make room.
+    if (expected === null) void navigator.storage?.persist();
+    return true;
+  },
 
   watch(listener) {
     otherTabs.addEventListener('message', listener);

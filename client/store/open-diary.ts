@@ -21,6 +21,8 @@ const { changed, counted, answered } = syncSlice.actions;
 
 function afterFailure(failure: unknown): Partial<SyncState> {
   if (failure instanceof ApiError) {
+    // Either Sign-in is about to show, or a new password has brought a new token.
+    if (failure.status === 401) return {};
     return {
       online: false,
       problem: failure.status === 0 ? null : failure.message,

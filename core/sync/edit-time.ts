@@ -9,6 +9,23 @@ const ROUGHNESS_MS = 5000;
 
 const skewOf = (reading: ClockReading) => reading.server - reading.phone;
 
+/**
+ * The clocks as a reply arrives. The server read its own at some moment of the
+ * round trip, so a slow reply is not taken for a clock that was set.
+ */
+export function readClocks(
+  {
+    sent,
+    received,
+    serverTime,
+  }: Record<'sent' | 'received' | 'serverTime', number>,
+  last: ClockReading | null,
+): ClockReading {
+  const expected = serverTime - (last ? skewOf(last) : 0);
+  const answered = Math.min(Math.max(expected, sent), received);
+  return { phone: received, server: serverTime + received - answered };
+}
+
 /** Whether the phone's clock was set between two readings. */
 export const clockWasSet = (then: ClockReading, now: ClockReading) =>
   Math.abs(skewOf(now) - skewOf(then)) > ROUGHNESS_MS;

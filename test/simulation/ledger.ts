@@ -22,6 +22,10 @@ export class Ledger {
   /** `id field`, for each field of a write whose conflict raised a toast. */
   private readonly announced = new Set<string>();
 
+  /** The same, for each write that the server let win over another. */
+  private readonly overrides = new Set<string>();
+  private forgottenOverrides = new Set<string>();
+
   constructor(readonly count: (event: string) => void) {}
 
   saving(diary: Diary, edits: Edit[], result: Promise<void>) {
@@ -32,6 +36,30 @@ export class Ledger {
       () => this.count((save.outcome = 'saved')),
       () => this.count((save.outcome = 'failed')),
     );
+  }
+
+  /** The server has answered, though the phone may never hear it. */
+  decided(call: Call, answer: Answer | ApiError) {
+    (answer as any).body?.results?.forEach(
+      ({ outcome }: any, index: number) => {
+        const { id, fields = {} } = (call.body as any).writes[index];
+        if (outcome !== 'overrode') return;
+        for (const name of Object.keys(fields))
+          this.overrides.add(`${id} ${name}`);
+      },
+    );
+  }
+
+  /** If a reply was lost before this, the server can no longer repeat its news. */
+  restored() {
+    this.forgottenOverrides = new Set(this.overrides);
+  }
+
+  /** The one known gap: the newer edit won, and only the restore was announced. */
+  private toastLost(key: string) {
+    const lost = this.forgottenOverrides.has(key);
+    if (lost) this.count('toast lost to a restore');
+    return lost;
   }
 
   answered(call: Call, answer: Answer | ApiError, toasted: boolean) {
@@ -110,7 +138,8 @@ export class Ledger {
             );
           if (outcome === 'saved' && !links.includes(name)) {
             assert(
-              accountedFor(id, name, value),
+              accountedFor(id, name, value) ||
+                (!final.get(id)?.deleted && this.toastLost(`${id} ${name}`)),
               `saved, then lost unannounced: ${what}`,
             );
           }

@@ -68,7 +68,19 @@ export class Phone {
     const [request] = this.requests;
     if (!request || request.answer) return;
     if (request.call.path === '/sync') this.history.push(request.call);
-    request.answer = await this.server.answer(request.call);
+    request.answer = await this.reachServer(request.call);
+  }
+
+  /** The network repeats a recent request, and nobody waits for the answer. */
+  async repeat() {
+    if (this.history.length > 0)
+      await this.reachServer(this.dice.pick(this.history.slice(-3)));
+  }
+
+  private async reachServer(call: Call) {
+    const answer = await this.server.answer(call);
+    this.ledger.decided(call, answer);
+    return answer;
   }
 
   async complete() {

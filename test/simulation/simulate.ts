@@ -27,12 +27,7 @@ const mishaps = (
   [5, () => phone.deliver()],
   [3, () => phone.fail(dice.pick([0, 429, 503]))],
   [4, () => phone.deliver().then(() => phone.fail(0))],
-  [
-    2,
-    () =>
-      phone.history.length > 0 &&
-      server.answer(dice.pick(phone.history.slice(-3))),
-  ],
+  [2, () => phone.repeat()],
   [2, () => (phone.hardware.clockErrorMs = dice.pick(CLOCK_ERRORS))],
   [1, () => (phone.hardware.room = dice.below(4))],
   [4, () => (phone.hardware.room = Infinity)],
@@ -117,6 +112,7 @@ export async function simulate(
   function restore() {
     // No network holds a request back for as long as a restore takes.
     for (const { history } of phones) history.length = 0;
+    ledger.restored();
     return server.restore();
   }
 

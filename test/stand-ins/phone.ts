@@ -42,7 +42,7 @@ export function standInDevice(
   hardware: Hardware,
   {
     transport,
-    now = Date.now,
+    now = () => Date.now(),
     newId = randomUUID,
     random = Math.random,
   }: Options,

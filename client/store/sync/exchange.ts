@@ -5,6 +5,7 @@ import {
   type ClockReading,
   clockWasSet,
   editTime,
+  readClocks,
 } from '@roundbrush/core/sync/edit-time';
 import { toIso } from '@roundbrush/core/time/calendar';
 import type { Device } from '../device';
@@ -18,6 +19,12 @@ import { afterRestore } from './reoffer';
 
 /** After this long, or any jump of the clock as large, the clocks are compared again. */
 const READING_LIFE_MS = 90_000;
+
+const isRecent = (then: number, now: number) =>
+  now >= then && now - then < READING_LIFE_MS;
+
+const RESTORED =
+  'The server was restored from a backup. This phone is sending it what it lacks.';
 
 interface Parts {
   device: Device;
@@ -46,12 +53,13 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
   let reading: ClockReading | null = null;
   let unstoredNotice: string | null = null;
 
+  const lastReading = () => reading ?? disk.stored.progress.clock;
+
   /** Both clocks now, if they were compared lately. */
   function clocksNow(): ClockReading | null {
     const phone = device.now();
-    const age = reading ? phone - reading.phone : -1;
-    return reading && age >= 0 && age < READING_LIFE_MS
-      ? { phone, server: reading.server + age }
+    return reading && isRecent(reading.phone, phone)
+      ? { phone, server: reading.server + phone - reading.phone }
       : null;
   }
 
@@ -75,8 +83,14 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
       sentAt: toIso(sentAt),
       writes,
     });
-    const phone = device.now();
-    reading = { phone, server: serverTime ?? phone };
+    const received = device.now();
+    // The app may have slept, or the clock been set, while the reply was due.
+    if (isRecent(sentAt, received)) {
+      reading = readClocks(
+        { sent: sentAt, received, serverTime: serverTime ?? received },
+        lastReading(),
+      );
+    }
     if (!reply.restored) onReceived(reply.more ? countRows(reply.changes) : 0);
     return reply;
   }
@@ -118,7 +132,7 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
     let reply = await ask(cursor, writes, clocks?.phone);
     const results = reply.restored ? [] : reply.results;
     // Told before it is stored: if the app ends in between, it is told again.
-    tell(announcement(itemsOf(queue), results));
+    tell(reply.restored ? RESTORED : announcement(itemsOf(queue), results));
 
     // A whole diary changes in one step, so no visit is seen without its client.
     const pages: Changes[] = [];
@@ -148,7 +162,7 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
     );
   }
 
-  return { round, lastReading: () => reading ?? disk.stored.progress.clock };
+  return { round, lastReading };
 }
 
 const countRows = (changes: Changes) =>

@@ -53,7 +53,12 @@ export function afterRestore(view: View, stored: Stored, device: Device) {
           fields: { ...row },
         });
       } else {
-        deletes.push({ kind: 'delete', ...target, updatedAt: now, mergeInto: heirOf(rows, id) });
+        deletes.push({
+          kind: 'delete',
+          ...target,
+          updatedAt: now,
+          mergeInto: heirOf(rows, id),
+        });
       }
     }
   }
