@@ -1,4 +1,9 @@
-import { clientFromQuery, typedClient } from '@roundbrush/core/clients/form';
+import {
+  clientFromQuery,
+  typedClient,
+  withDraft,
+} from '@roundbrush/core/clients/form';
+import type { ContactDraft } from '@roundbrush/core/contacts/draft';
 import Heart from 'lucide-react-native/icons/heart';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
@@ -11,6 +16,7 @@ import { nextField } from '@/components/text-field';
 import { useClientForm } from '@/hooks/clients/use-client-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useDiary, useProfile } from '@/hooks/use-records';
+import { PrefillButtons } from '../import/prefill-buttons';
 import type { ScreenProps } from '../navigation/flows';
 import { ContactFields } from './form/contact-fields';
 import { OtherPhones } from './form/other-phones';
@@ -37,6 +43,11 @@ export function ClientForm({ navigation, route }: ScreenProps<'ClientForm'>) {
   const { control, formState } = form;
   const leave = useDiscardGuard(formState.isDirty);
 
+  const prefill = (draft: ContactDraft) =>
+    form.reset(withDraft(form.getValues(), draft, country), {
+      keepDefaultValues: true,
+    });
+
   const open = (knownId: string) =>
     navigation.navigate('ClientDetail', { clientId: knownId });
 
@@ -58,6 +69,7 @@ export function ClientForm({ navigation, route }: ScreenProps<'ClientForm'>) {
           </>
         }
       >
+        <PrefillButtons onDraft={prefill} />
         <ContactFields
           clientId={id}
           next="email"

@@ -1,6 +1,5 @@
 import { makeStyles, radius, space, touchSize } from '@/theme';
 
-export const letterHeight = 15;
 const indexWidth = 28;
 
 export const useStyles = makeStyles((colors) => ({
@@ -41,7 +40,6 @@ export const useStyles = makeStyles((colors) => ({
     userSelect: 'none',
   },
   indexLetter: {
-    lineHeight: letterHeight,
     fontSize: 11,
   },
   bubble: {

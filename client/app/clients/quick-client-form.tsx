@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { useClientForm } from '@/hooks/clients/use-client-form';
-import { confirmDiscard } from '@/hooks/use-discard-guard';
+import { confirmDiscard, useDiscardGuard } from '@/hooks/use-discard-guard';
 import { ContactFields } from './form/contact-fields';
 
 interface Props {
@@ -24,6 +24,7 @@ export function QuickClientForm({ typed, onSaved, onCancel }: Props) {
     onSaved,
   });
   const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
 
   async function cancel() {
     if (!isDirty || (await confirmDiscard())) onCancel();

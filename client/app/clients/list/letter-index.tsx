@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { Text } from '@/components/text';
-import { letterHeight, useStyles } from '../client-list-styles';
+import { useStyles } from '../client-list-styles';
 
 interface Props {
   starts: { letter: string; index: number }[];
   onJump: (index: number) => void;
 }
 
+const LETTER_HEIGHT = { least: 12, most: 20 };
 const steps = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The alphabet down the edge: one strip that a thumb taps or slides along. */
@@ -18,8 +19,15 @@ export function LetterIndex({ starts, onJump }: Props) {
   const [sliding, setSliding] = useState(false);
 
   // A short screen shows every second or third letter. All can still be reached.
-  const stride = Math.max(1, Math.ceil((starts.length * letterHeight) / room));
+  const stride = Math.max(
+    1,
+    Math.ceil((starts.length * LETTER_HEIGHT.least) / room),
+  );
   const shown = starts.filter((_, place) => place % stride === 0);
+  const lineHeight = Math.min(
+    LETTER_HEIGHT.most,
+    Math.floor(room / shown.length),
+  );
 
   function goTo(place: number) {
     const start = starts[place];
@@ -29,7 +37,7 @@ export function LetterIndex({ starts, onJump }: Props) {
   }
 
   function follow({ nativeEvent }: GestureResponderEvent) {
-    const share = nativeEvent.locationY / (shown.length * letterHeight);
+    const share = nativeEvent.locationY / (shown.length * lineHeight);
     const place = Math.min(
       starts.length - 1,
       Math.max(0, Math.floor(share * starts.length)),
@@ -72,7 +80,7 @@ export function LetterIndex({ starts, onJump }: Props) {
             color="accent"
             center
             allowFontScaling={false}
-            style={styles.indexLetter}
+            style={[styles.indexLetter, { lineHeight }]}
           >
             {letter}
           </Text>
