@@ -1,3 +1,12 @@
+import { useAddressKeeper } from '@/hooks/addresses/use-address-keeper';
 import type { Flow } from '../navigation/flow';
 
-export const addressesFlow: Flow<object> = { screens: {} };
+function AddressKeeper() {
+  useAddressKeeper();
+  return null;
+}
+
+export const addressesFlow: Flow<object> = {
+  screens: {},
+  Background: AddressKeeper,
+};
