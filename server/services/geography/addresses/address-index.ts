@@ -7,7 +7,7 @@ import { type Query, readQuery, spansOf } from './query';
 import { choose, leastDoubt, shortlist } from './ranking';
 import { readingsOf } from './reading';
 import { nameReader } from './street-name';
-import { corrections, isCommon, runTogether } from './words';
+import { corrections, isCommon, runTogether, tight } from './words';
 
 const MOST_WORDS_RUN_TOGETHER = 5;
 const LONGEST_CORRECTED = 40;
@@ -27,18 +27,22 @@ export function openAddressIndex(
   function lookups(query: Query, typos: boolean): Lookup[] {
     return spansOf(query, MOST_WORDS_RUN_TOGETHER).map(({ words, end }) => {
       const terms = [...new Set(runTogether(words))];
-      const telling = words.filter((word) => !isCommon(word)).length;
-      // A word alone, or with its "Road" or "de": more are found by their words.
-      const correct =
-        typos && words.length <= 2 && (telling < 2 || !/\d/.test(terms[0]!));
-      const atCursor = end === query.tokens.length;
+      // A longer name with a typo is still found by its other words.
+      const correct = typos && words.length <= 2;
       const start = terms[0]!;
+      const atCursor = end === query.tokens.length;
       const completes =
         query.unfinished &&
         /\p{L}/u.test(start) &&
-        (atCursor ? start.length > 1 : start.length > 2 && telling > 0);
+        (atCursor
+          ? start.length > 1
+          : start.length > 2 && !words.every(isCommon));
       return {
-        terms: correct ? terms.flatMap(withCorrections) : terms,
+        terms: correct
+          ? [...new Set([...terms, ...terms.map(tight)])].flatMap(
+              withCorrections,
+            )
+          : terms,
         prefix: completes ? start : undefined,
       };
     });

@@ -7,10 +7,12 @@ export const doubt = {
   unnumberedStreet: 1,
   /** "Lauf" for "Lauf an der Pegnitz". */
   townCutShort: 2,
-  /** While typing: a street's name cut short, with more typed after it. */
-  nameCutShort: 2,
+  /** While typing: a word cut short with more after it, or a stray last letter. */
+  cutShort: 2,
   /** The map has no postcode to compare the typed one with. */
   uncheckedPostcode: 2,
+  /** "17" for "17/3". */
+  flatInNumber: 2,
   /** A district, or the nearest town where the map names another. */
   nearbyPlace: 4,
   /** Words in another order, or "de la" added or left out. */

@@ -11,7 +11,7 @@ import {
 export const numberKey = (number: string) =>
   fold(number)
     .replace(/\b0+(?=\d)/g, '')
-    .replace(/(?<=\d) (?=\d)/g, '-')
+    .replace(/(?<=\d\p{L}?) (?=\d)/gu, '-')
     .replaceAll(' ', '');
 
 /** A building with several doors is mapped as "7;9" or "76, 76a". */
@@ -76,8 +76,10 @@ const fromFirstNumber = (run: Token[]) => {
 
 export interface TypedNumber {
   tokens: Token[];
-  /** The keys that it may stand for, the likeliest first. */
+  /** With any numbers beside it, as in "190 14" for "190-14", and then alone. */
   keys: string[];
+  /** Its keys if a part of it is a flat's number, as in "17/3". */
+  keysLessFlat: string[];
   /** For the label, if the map has no such house. */
   text: string;
 }
@@ -88,13 +90,15 @@ const flatComesFirst = ['AU', 'CA', 'NZ'];
 function typedNumber(run: Token[], house: Token[], country: string | null) {
   const join = (tokens: Token[]) => tokens.map(({ word }) => word).join(' ');
   const parts = numberKey(join(house)).split('-');
-  const keys = [join(run), join(house)].map(numberKey);
-  if (flatComesFirst.includes(country ?? '')) keys.push(parts.at(-1)!);
-  else while (parts.pop() && parts.length > 0) keys.push(parts.join('-'));
+  const lessParts = (count: number) =>
+    flatComesFirst.includes(country ?? '')
+      ? parts.slice(count)
+      : parts.slice(0, -count);
   return {
-    tokens: run,
-    keys: [...new Set(keys)],
-    text: join(house).replace(/[ -](?=\p{L}$)/u, ''),
+    tokens: house,
+    keys: [...new Set([join(run), join(house)])].map(numberKey),
+    keysLessFlat: parts.slice(1).map((_, i) => lessParts(i + 1).join('-')),
+    text: join(house).replace(/ (?=\p{L}$)/u, ''),
   };
 }
 

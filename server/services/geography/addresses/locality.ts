@@ -2,16 +2,16 @@ import { doubt } from './doubt';
 import type { Query, Token } from './query';
 import type { Street } from './street';
 import { tellingWords, wordingsOf } from './street-name';
-import { countryNicknames } from './vocabulary';
+import { countryNicknames, particles } from './vocabulary';
 import { addressWords, formsOf, hasDigit, isTypoOf } from './words';
 
 /** The tokens that a part of the street's address accounts for. */
-export interface Accounted {
+interface Accounted {
   tokens: Token[];
   doubt: number;
 }
 
-const isAtCursor = (token: Token, query: Query) =>
+export const isAtCursor = (token: Token, query: Query) =>
   query.unfinished && token === query.tokens.at(-1);
 
 export const postcodeKey = (postcode: string) =>
@@ -71,11 +71,12 @@ function findName(tokens: Token[], words: string[], query: Query) {
 
   let total = typos * doubt.townTypo;
   // "Vancouver" is only near "North Vancouver".
-  if (!found.has(words[0]!)) total += doubt.nearbyPlace;
+  const headless = !found.has(words.find((word) => !particles.has(word)) ?? '');
+  if (headless) total += doubt.nearbyPlace;
   else if (telling.some((word) => !found.has(word))) {
     total += doubt.townCutShort;
   }
-  return { tokens: [...found.values()], doubt: total };
+  return { tokens: [...found.values()], doubt: total, headless };
 }
 
 /** The tokens that name the street's town, or a place near it. */
@@ -88,7 +89,9 @@ export function findTown(
   const named = (name: string, least: number) =>
     wordingsOf(name).flatMap((words) => {
       const found = findName(tokens, words, query);
-      return found ? { ...found, doubt: found.doubt + least } : [];
+      // A stray word of a district's name, such as "Park", is chance.
+      if (!found || (least > 0 && found.headless)) return [];
+      return { tokens: found.tokens, doubt: found.doubt + least };
     });
   const found = [
     ...named(street.town ?? '', 0),

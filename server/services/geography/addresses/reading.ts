@@ -6,6 +6,7 @@ import {
   countryWords,
   findPostcode,
   findTown,
+  isAtCursor,
   looksLikePostcode,
   postcodeKey,
 } from './locality';
@@ -52,12 +53,16 @@ function readNumber(query: Query, name: NameReading, street: Street) {
     .filter((typed) => typed !== undefined)
     .sort((a, b) => apart(a) - apart(b));
   for (const typed of sides) {
-    for (const key of typed.keys) {
+    for (const key of [...typed.keys, ...typed.keysLessFlat]) {
       const houses = street.houses(key);
-      if (houses.length > 0) return { typed, houses, doubt: 0 };
+      if (houses.length === 0) continue;
+      const whole = typed.keys.includes(key);
+      return { typed, houses, doubt: whole ? 0 : doubt.flatInNumber };
     }
     if (isPostcode(typed)) continue;
-    const missing = street.numbered ? 'unknownNumber' : 'unnumberedStreet';
+    // In "58 W Hastings St", the "W" more likely belongs to another street's name.
+    const unlikely = street.numbered || typed.tokens.length > 1;
+    const missing = unlikely ? 'unknownNumber' : 'unnumberedStreet';
     return { typed, houses: [], doubt: doubt[missing] };
   }
   return { typed: null, houses: [], doubt: doubt.noNumber };
@@ -116,13 +121,13 @@ function readRest(
   const wrongPostcode = otherPostcode && street.postcodes.length > 0;
   let total = town?.doubt ?? 0;
   if (foreign.length > 0) total += doubt.unknownWords;
+  if (rest.some((token) => isAtCursor(token, query))) total += doubt.cutShort;
   if (wrongPostcode) total += doubt.wrongPostcode;
   else if (otherPostcode) total += doubt.uncheckedPostcode;
   return {
     doubt: total,
     postcode: postcode?.key,
     foreign: foreign.length > 0,
-    confirmed,
     sure: confirmed || (foreign.length === 0 && !wrongPostcode),
   };
 }
@@ -137,7 +142,8 @@ export function readingsOf(
   if (!rest) return [];
   const sure = rest.sure && name.doubt + number.doubt <= SURE_UP_TO;
   // A loose likeness among strange words is chance.
-  if (rest.foreign && !sure && number.houses.length === 0) return [];
+  const loose = !sure || name.doubt > doubt.rewording;
+  if (rest.foreign && loose && number.houses.length === 0) return [];
   const total = name.doubt + number.doubt + rest.doubt;
 
   if (number.houses.length > 0) {
@@ -155,7 +161,8 @@ export function readingsOf(
     }));
   }
 
-  const typed = number.typed && parseInt(number.typed.keys.at(-1)!);
+  const { keys = [], keysLessFlat = [] } = number.typed ?? {};
+  const typed = parseInt([...keys, ...keysLessFlat].at(-1) ?? '');
   const neighbour = typed ? street.neighbour(typed) : undefined;
   const [onlyPostcode = null, another] = street.postcodes;
   return [

@@ -10,6 +10,7 @@ import {
   isTypoOf,
   runTogether,
   shortForm,
+  tight,
 } from './words';
 
 const LONGEST_NAME = 9;
@@ -33,7 +34,7 @@ export function termsOf(name: string) {
   const shares = new Map<string, number>();
   for (const words of wordingsOf(name)) {
     const telling = tellingWords(words);
-    for (const term of [...telling, ...telling.map(shortForm)]) {
+    for (const term of telling.flatMap((w) => [w, shortForm(w), tight(w)])) {
       shares.set(term, 1 / telling.length);
     }
     for (const term of runTogether(words)) shares.set(term, 1);
@@ -138,7 +139,7 @@ export interface NameReading extends Span {
 
 /** Finds each stretch of the query that can be read as a given street name. */
 export function nameReader(query: Query) {
-  const earlierWord = query.unfinished ? doubt.nameCutShort : Infinity;
+  const earlierWord = query.unfinished ? doubt.cutShort : Infinity;
   const stretches = spansOf(query, LONGEST_NAME).map((span) => {
     const atCursor = query.unfinished && span.end === query.tokens.length;
     const unfinished = { earlierWord, lastWord: atCursor ? 0 : earlierWord };

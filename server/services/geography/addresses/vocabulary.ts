@@ -17,7 +17,7 @@ const streetKindEntries = entries(`
   passage:pass,psge chaussee:chee lotissement:lot residence:res
   calle:c,cl carrer:c avenida:av,avda,ave avinguda:av,avda paseo:po,pso
   plaza:pl,pza,plz placa:pl passeig:pg carretera:ctra camino:cno carrera:cra
-  rua:r travessa:tv,trav praca:pc,pca estrada:estr,est largo:lg,lgo alameda:al
+  rua:r travessa:tv,trav praca:pc,pca estrada:estr largo:lg,lgo alameda:al
   via:v viale:vle piazza:pza,pzza piazzale:ple corso:cso vicolo:vlo strada:str
   straat:str laan:ln plein:pl,pln gracht:gr gatan:g gata:g gade:g vagen:v
   veien:v,vn vej:v katu:k aleja:al plac:pl namesti:nam trida:tr utca:u

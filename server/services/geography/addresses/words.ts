@@ -22,7 +22,10 @@ export const addressWords = (text: string): string[] =>
     .split(/\s+/)
     .flatMap((chunk) =>
       compoundNumber.test(chunk)
-        ? fold(chunk).replaceAll(' ', '-')
+        ? chunk
+            .split('/')
+            .map((part) => fold(part).replaceAll(' ', '-'))
+            .join('/')
         : foldedWords(chunk),
     );
 
@@ -44,11 +47,15 @@ for (const entry of abbreviations) {
 /** A word's usual abbreviation: "rd", "hauptstr", and "5" for "5th". */
 export function shortForm(word: string): string {
   const short = usualShort.get(word);
-  if (short) return short;
+  // Twice, so that "Saint" and "St" end up alike, as "Street" and "St" do.
+  if (short) return usualShort.get(short)!;
   const ending = endings.find(([long]) => word.endsWith(long!));
   if (ending) return word.slice(0, -ending[0]!.length) + ending[1];
   return word.replace(/^(\d+)(st|nd|rd|th|er|ere|eme)$/, '$1');
 }
+
+/** With one letter for each "ß" or "ü", where a slip would otherwise count twice. */
+export const tight = (word: string) => word.replace(/(?<=s)s|(?<=[aou])e/g, '');
 
 /** Every way to write a word, long or short. */
 export function formsOf(word: string): string[] {
@@ -65,10 +72,10 @@ export const runTogether = (words: string[]) => [
 ];
 
 const SHORTEST_WITH_TYPO = 3;
+const SHORTEST_TIGHTENED = 6;
 const digitsOf = (word: string) => word.replace(/\D/g, '');
 
-/** One letter added, dropped, changed or swapped. A wrong digit is no typo. */
-export function isTypoOf(typed: string, known: string) {
+function oneSlipApart(typed: string, known: string) {
   if (known.length < SHORTEST_WITH_TYPO && typed.length < SHORTEST_WITH_TYPO) {
     return false;
   }
@@ -86,6 +93,13 @@ export function isTypoOf(typed: string, known: string) {
     digitsOf(typed) === digitsOf(known)
   );
 }
+
+/** One letter added, dropped, changed or swapped. A wrong digit is no typo. */
+export const isTypoOf = (typed: string, known: string) =>
+  Math.abs(typed.length - known.length) <= 2 &&
+  (oneSlipApart(typed, known) ||
+    (known.length >= SHORTEST_TIGHTENED &&
+      [typed, tight(typed)].some((word) => oneSlipApart(word, tight(known)))));
 
 /** Everything that `word` could be a typo of, in the given alphabet. */
 export function* corrections(word: string, alphabet: string) {

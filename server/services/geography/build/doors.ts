@@ -1,7 +1,9 @@
 import { straightLineM } from '@roundbrush/core/places/point';
 import { listedNumbers, numberKey } from '../addresses/house-number';
 import type { House } from '../addresses/street';
+import { middleOf } from './grid';
 import type { FoundStreet } from './streets';
+import { commonest, groupBy } from './tally';
 
 /** Further apart than this, one number in two postcodes is two houses. */
 const SAME_HOUSE_M = 150;
@@ -25,21 +27,35 @@ function numbersWithin(number: string, country: string | null) {
   );
 }
 
-/** A street's houses by the keys that find them, each once. */
+/** A building, its entrances and its shops often all carry its number. */
+function withoutRepeats(namesakes: House[]): House[] {
+  const buildings: [House, ...House[]][] = [];
+  for (const house of namesakes) {
+    const same = buildings.find(
+      ([other]) =>
+        !other.postcode ||
+        !house.postcode ||
+        other.postcode === house.postcode ||
+        straightLineM(other, house) < SAME_HOUSE_M,
+    );
+    if (same) same.push(house);
+    else buildings.push([house]);
+  }
+  return buildings.map((parts) => ({
+    ...parts[0],
+    ...(parts.length > 2 && middleOf(parts)),
+    postcode: commonest(parts.map(({ postcode }) => postcode))[0] ?? null,
+  }));
+}
+
+/** A street's houses, by the keys that find them. */
 export function doorsOf({ houses, details }: FoundStreet) {
-  const doors = new Map<string, House[]>();
-  for (const { number: listed, postcode, lat, lng } of houses) {
-    for (const number of listedNumbers(listed!)) {
-      const house = { number, postcode, lat, lng };
-      const namesakes = doors.get(numberKey(number)) ?? [];
-      const same = namesakes.find(
-        (other) =>
-          (other.postcode ?? postcode) === (postcode ?? other.postcode) ||
-          straightLineM(other, house) < SAME_HOUSE_M,
-      );
-      if (same) same.postcode ??= postcode;
-      else doors.set(numberKey(number), [...namesakes, house]);
-    }
+  const listed = houses.flatMap(({ number: tag, postcode, lat, lng }) =>
+    listedNumbers(tag!).map((number) => ({ number, postcode, lat, lng })),
+  );
+  const doors = groupBy<House>(listed, ({ number }) => numberKey(number));
+  for (const [key, namesakes] of doors) {
+    if (namesakes.length > 1) doors.set(key, withoutRepeats(namesakes));
   }
 
   // Where nearly every number has a hyphen, as in Queens, "90-94" is one house.

@@ -1,4 +1,4 @@
-import type { Point } from '@roundbrush/core/places/point';
+import { type Point, straightLineM } from '@roundbrush/core/places/point';
 import Sqlite from 'better-sqlite3';
 import { addressWords, runTogether } from '../addresses/words';
 import type { Element, Tags } from './read-extract';
@@ -22,11 +22,15 @@ const livedOn =
 const businessTags = ['shop', 'amenity', 'office', 'craft', 'tourism'];
 // Longer values are mappers' mistakes, and would not fit an address field.
 const LONGEST_VALUE = 80;
+const ROAD_STEP_M = 250;
 
 const valueOf = (tags: Tags, ...keys: string[]) =>
   keys
     .map((key) => tags[key]?.trim())
     .find((value) => value && value.length <= LONGEST_VALUE) ?? null;
+
+/** Mappers sometimes give a list, such as "Vancouver, BC". */
+const firstOf = (list: string | null) => list?.split(/ ?[;,]/)[0] || null;
 
 /** A database that is thrown away if its build stops, so it needs no journal. */
 export function buildDatabase(path: string, schema: string) {
@@ -62,6 +66,9 @@ export function openGatherer(path: string) {
   const nameHouse = db.prepare(`
     UPDATE sightings SET name = :name, nameKey = :nameKey
     WHERE element = :element AND name IS NULL`);
+  const nodeAt = db.prepare<[number], Point>(
+    'SELECT lat, lng FROM nodes WHERE id = ?',
+  );
   const middleOfWay = db.prepare<[number], Point>(`
     SELECT round(avg(lat), 7) AS lat, round(avg(lng), 7) AS lng
     FROM ways JOIN nodes ON nodes.id IN (a, b, c, d)
@@ -86,14 +93,10 @@ export function openGatherer(path: string) {
       addNode.run(element.id, element.lat, element.lon);
     } else if (element.type === 'way') {
       const { refs } = element;
-      // Four corners of an outline, or the middle of a line.
-      const outline = refs[0] === refs.at(-1) && !element.tags?.highway;
-      const shares = outline ? [0, 0.25, 0.5, 0.75] : [0.5, 0.5, 0.5, 0.5];
-      const nodes = shares.map((s) => refs[Math.floor(s * (refs.length - 1))]);
-      addWay.run(
-        element.id,
-        ...(refs.length === 2 ? [...refs, ...refs] : nodes),
+      const corners = [0, 1, 2, 3].map(
+        (i) => refs[Math.round((i * (refs.length - 1)) / 4)],
       );
+      addWay.run(element.id, ...corners);
     } else if (element.tags?.type === 'associatedStreet') {
       // In France above all, a relation gives houses their street.
       const street = named(valueOf(element.tags, 'name'));
@@ -103,8 +106,23 @@ export function openGatherer(path: string) {
     }
   }
 
-  function sight(element: Element, name: string | null, number: string | null) {
-    const point = pointOf(element);
+  /** A road's middle node, and more if it is long, so that its parts join up. */
+  function pointsAlong(refs: number[]) {
+    const nodes = refs.flatMap((ref) => nodeAt.get(ref) ?? []);
+    const points = nodes.splice(nodes.length >> 1, 1);
+    for (const node of nodes) {
+      const apart = (point: Point) => straightLineM(point, node) > ROAD_STEP_M;
+      if (points.every(apart)) points.push(node);
+    }
+    return points;
+  }
+
+  function sight(
+    element: Element,
+    name: string | null,
+    number: string | null,
+    point = pointOf(element),
+  ) {
     if (!point) return;
     const { tags = {} } = element;
     const country = valueOf(tags, 'addr:country')?.toUpperCase() ?? '';
@@ -112,8 +130,8 @@ export function openGatherer(path: string) {
       element: element.type + element.id,
       ...named(name),
       number,
-      postcode: valueOf(tags, 'addr:postcode', 'postal_code'),
-      town: valueOf(tags, 'addr:city', 'addr:town', 'addr:village'),
+      postcode: firstOf(valueOf(tags, 'addr:postcode', 'postal_code')),
+      town: firstOf(valueOf(tags, 'addr:city', 'addr:town', 'addr:village')),
       district: valueOf(tags, 'addr:suburb', 'addr:hamlet', 'addr:village'),
       country: /^[A-Z]{2}$/.test(country) ? country : null,
       business: Number(businessTags.some((key) => tags[key])),
@@ -136,8 +154,12 @@ export function openGatherer(path: string) {
       if (!name) return;
 
       const { highway = '', place = '' } = tags;
-      const road = element.type === 'way' && livedOn.test(highway);
-      if (road || place === 'square') sight(element, name, null);
+      if (element.type === 'way' && livedOn.test(highway)) {
+        for (const at of pointsAlong(element.refs))
+          sight(element, name, null, at);
+      } else if (place === 'square') {
+        sight(element, name, null);
+      }
       const point = Object.hasOwn(reachM, place) && pointOf(element);
       // The outline of a whole boundary says little about where its centre is.
       if (point && element.type !== 'relation') {

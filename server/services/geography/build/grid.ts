@@ -1,4 +1,4 @@
-import type { Point } from '@roundbrush/core/places/point';
+import { type Point, straightLineM } from '@roundbrush/core/places/point';
 
 const METRES_PER_DEGREE = 111_000;
 // A degree of longitude is half as long at 60° north, and longer further south.
@@ -16,4 +16,21 @@ export function grid(sizeM: number) {
     squaresAround: (point: Point) =>
       steps.flatMap((north) => steps.map((e) => squareOf(point, north, e))),
   };
+}
+
+export function nearest<Item extends Point>(to: Point, items: Item[]) {
+  let best: { item: Item; metres: number } | undefined;
+  for (const item of items) {
+    const metres = straightLineM(to, item);
+    if (!best || metres < best.metres) best = { item, metres };
+  }
+  return best?.item;
+}
+
+/** The one of `points` nearest to their middle, which may itself be in a field. */
+export function middleOf(points: Point[]): Point {
+  const mean = (axis: keyof Point) =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const { lat, lng } = nearest({ lat: mean('lat'), lng: mean('lng') }, points)!;
+  return { lat, lng };
 }

@@ -3,9 +3,9 @@ import { type Point, straightLineM } from '@roundbrush/core/places/point';
 import { fold } from '@roundbrush/core/text/fold';
 import type { StreetDetails } from '../addresses/index-file';
 import type { Gatherer, Sighting } from './gather';
-import { grid } from './grid';
+import { grid, middleOf, nearest } from './grid';
 import { settlementFinder } from './settlements';
-import { commonest, groupBy, least } from './tally';
+import { commonest, groupBy } from './tally';
 
 export interface FoundStreet {
   point: Point;
@@ -36,15 +36,6 @@ function stretchesOf(sightings: Sighting[]): Sighting[][] {
   return stretches;
 }
 
-/** The sighting nearest to the middle. The middle itself may be in a field. */
-function middleOf(sightings: Sighting[]): Point {
-  const mean = (axis: keyof Point) =>
-    sightings.reduce((sum, point) => sum + point[axis], 0) / sightings.length;
-  const middle = { lat: mean('lat'), lng: mean('lng') };
-  const { lat, lng } = least(sightings, (s) => straightLineM(s, middle))!;
-  return { lat, lng };
-}
-
 /** Sorts the sightings of one street name into the streets that bear it. */
 export function streetSorter(gathered: Gatherer) {
   const placesAt = settlementFinder(gathered.settlements);
@@ -65,9 +56,9 @@ export function streetSorter(gathered: Gatherer) {
 
     return stretch.map((sighting) => {
       if (sighting.town) return sighting;
-      const neighbour = least(
+      const neighbour = nearest(
+        sighting,
         townGrid.squaresAround(sighting).flatMap((s) => tagged.get(s) ?? []),
-        (other) => straightLineM(sighting, other),
       );
       const town = neighbour?.town ?? townOfAll ?? townAt(sighting) ?? null;
       return { ...sighting, town };

@@ -27,12 +27,3 @@ export function commonest(values: (string | null)[]) {
   for (const value of values) tally.add(value);
   return tally.ranked();
 }
-
-export function least<Item>(items: Item[], measure: (item: Item) => number) {
-  let best: { item: Item; size: number } | undefined;
-  for (const item of items) {
-    const size = measure(item);
-    if (!best || size < best.size) best = { item, size };
-  }
-  return best?.item;
-}

@@ -1,10 +1,9 @@
-import type { Point } from '@roundbrush/core/places/point';
 import { setImmediate } from 'node:timers/promises';
 import { indexSchema, type StreetDetails } from '../addresses/index-file';
-import { labelOf } from '../addresses/label';
 import { postcodeKey } from '../addresses/locality';
 import { termsOf, wordingsOf } from '../addresses/street-name';
 import { addressWords } from '../addresses/words';
+import { coverage } from './coverage';
 import { doorsOf } from './doors';
 import { buildDatabase, type Gatherer } from './gather';
 import type { BuildOptions } from './options';
@@ -12,44 +11,12 @@ import { type FoundStreet, streetSorter } from './streets';
 import { commonest, Tally } from './tally';
 
 const MOST_LETTERS = 64;
-const TOWNS_NAMED = 3;
 
 const localityWords = ({ town, nearby, postcodes }: StreetDetails) =>
   new Set([
     ...[town ?? '', ...nearby].flatMap(wordingsOf).flat(),
     ...postcodes.flatMap((code) => [postcodeKey(code), ...addressWords(code)]),
   ]);
-
-/** Keeps what is needed to say which area a map covers. */
-function overview() {
-  const towns = new Tally();
-  const longest = new Map<string | null, FoundStreet & { size: number }>();
-  return {
-    add(street: FoundStreet) {
-      const { town } = street.details;
-      const size = street.houses.length + 1;
-      towns.add(town, size);
-      if (size > (longest.get(town)?.size ?? 0)) {
-        const plain = street.houses.find((h) => /^[\d-]+$/.test(h.number!));
-        longest.set(town, { ...street, houses: plain ? [plain] : [], size });
-      }
-    },
-    result(): { area: string; example: string | null; center: Point | null } {
-      const ranked = towns.ranked();
-      const named = ranked.slice(0, TOWNS_NAMED);
-      const street = longest.get(ranked[0] ?? null);
-      const { number = null, postcode = null } = street?.houses[0] ?? {};
-      return {
-        area:
-          named.length > 0
-            ? `the area around ${new Intl.ListFormat('en-GB').format(named)}`
-            : 'an area with no named towns',
-        example: street ? labelOf(street.details, number, postcode) : null,
-        center: street?.point ?? null,
-      };
-    },
-  };
-}
 
 /** Writes the address index to `path`, and says what it covers. */
 export async function writeIndex(
@@ -69,7 +36,7 @@ export async function writeIndex(
     house: insert('houses', 6),
     localityWord: insert('localityWords', 1),
   };
-  const covered = overview();
+  const covered = coverage();
   const letters = new Tally();
 
   function writeStreet(nameId: number | bigint, street: FoundStreet) {
