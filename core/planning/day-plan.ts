@@ -42,13 +42,15 @@ export function bookedDay(date: LocalDate, calendar: Calendar): BookedDay {
   };
 }
 
-/** The room for a visit next door to the one before, by the slots' own rule. */
+/** The room for a visit next door to the last place, by the slots' own rule. */
 const freeSpans = (day: Day, travel: Travel, now: number) =>
   day.gaps.flatMap((gap) => {
-    const before = day.stays.filter((stay) => stay.start < gap.start);
+    const previous = lastToEnd(
+      day.stays.filter((stay) => stay.start < gap.start),
+    );
     const need = {
       durationMin: SHORTEST_GAP_MIN,
-      point: lastToEnd(before)?.point ?? null,
+      point: previous ? previous.point : travel.home,
     };
     return openingsOf({ ...day, gaps: [gap] }, need, travel, now).map(
       ({ earliest, latest }) => ({
@@ -78,33 +80,36 @@ export function takingsOf(days: readonly Day[]) {
 }
 
 export type AgendaRow = { key: string; at: number } & (
-  | { kind: 'stop'; leg: Leg }
-  | { kind: 'home'; way: NonNullable<Route['wayHome']> }
-  | { kind: 'aside'; visit: Appointment }
-  | { kind: 'blocked'; period: Blocked }
-  | { kind: 'free'; span: Span }
+  | { kind: 'stop'; item: Leg }
+  | { kind: 'home'; item: NonNullable<Route['wayHome']> }
+  | { kind: 'aside'; item: Appointment }
+  | { kind: 'blocked'; item: Blocked }
+  | { kind: 'free'; item: Span }
 );
 
+/** Keys repeat from day to day, so that a change of day reuses what is drawn. */
+const rows = <Kind extends string, Item>(
+  kind: Kind,
+  items: readonly Item[],
+  timeOf: (item: Item) => number,
+) =>
+  items.map((item, index) => ({
+    kind,
+    item,
+    key: kind + index,
+    at: timeOf(item),
+  }));
+
 /** All that the day view lists, in order. */
-export function agendaOf({ route, asides, blocked, free }: DayPlan) {
-  const rows: AgendaRow[] = [];
-  blocked.forEach((period, index) => {
-    const key = `blocked ${index}`;
-    rows.push({ kind: 'blocked', period, key, at: period.start });
-  });
-  for (const visit of asides) {
-    rows.push({ kind: 'aside', visit, key: visit.id, at: spanOf(visit).start });
-  }
-  for (const leg of route.legs) {
-    const { visits, start } = leg.to;
-    rows.push({ kind: 'stop', leg, key: visits[0].id, at: start });
-  }
-  if (route.wayHome) {
-    const way = route.wayHome;
-    rows.push({ kind: 'home', way, key: 'home', at: way.from.end });
-  }
-  for (const span of free) {
-    rows.push({ kind: 'free', span, key: `free ${span.end}`, at: span.start });
-  }
-  return rows.sort((a, b) => a.at - b.at);
-}
+export const agendaOf = ({ route, ...plan }: DayPlan): AgendaRow[] =>
+  [
+    ...rows(
+      'home',
+      route.wayHome ? [route.wayHome] : [],
+      (way) => way.from.end,
+    ),
+    ...rows('blocked', plan.blocked, (period) => period.start),
+    ...rows('aside', plan.asides, (visit) => spanOf(visit).start),
+    ...rows('stop', route.legs, (leg) => leg.to.start),
+    ...rows('free', plan.free, (span) => span.start),
+  ].sort((a, b) => a.at - b.at);

@@ -20,6 +20,10 @@ export interface Block extends Box {
   flagged: boolean;
 }
 
+/** An empty day off gives way, so that the others are a thumb wide at 320 px. */
+export const widthShare = ({ working, stops }: DayPlan) =>
+  working.length + stops.length > 0 ? 1 : 0.66;
+
 /** A span in wall-clock minutes, cut to its day. */
 function onTheClock(span: Span, day: Span, timeZone: string): Span {
   const minutes = (instant: number) => {
@@ -82,6 +86,7 @@ export function weekGridOf(plans: readonly DayPlan[], timeZone: string) {
     );
     return {
       date: plan.date,
+      flex: widthShare(plan),
       working: boxed(plan.working),
       blocked: boxed(plan.blocked),
       free: boxed(plan.free),

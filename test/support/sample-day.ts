@@ -11,7 +11,6 @@ import { places } from '../stand-ins/geography';
 export const TUESDAY = '2031-03-11';
 
 export const profile = {
-  id: 'profile',
   ...homeFields(placeLocation(places.home)),
   timeZone: 'Europe/Zurich',
   bufferMin: 15,

@@ -10,6 +10,7 @@ export const useStyles = makeStyles((colors) => ({
     paddingVertical: 12,
     gap: 8,
   },
+  mapIcon: { marginHorizontal: -12 },
 
   rail: { paddingLeft: RAIL_X + 14 },
   railSpaced: { paddingTop: 8 },

@@ -8,11 +8,12 @@ import type { Span } from '@roundbrush/core/time/zone';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapIcon from 'lucide-react-native/icons/map';
 import { Fragment, useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
-import { Button } from '@/components/button';
+import { type ScrollView, useWindowDimensions } from 'react-native';
+import { Button, IconButton } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ScrollBody } from '@/components/screen';
 import { useFormat } from '@/hooks/use-format';
+import { useStyles } from './day-view-styles';
 import { AsideRow, BlockedRow, FreeRow } from './quiet-rows';
 import { Rail } from './rail';
 import { StopCard } from './stop-card';
@@ -26,10 +27,9 @@ interface Props {
 }
 
 function QuietRow({ row, day }: { row: AgendaRow; day: Span }) {
-  if (row.kind === 'free') return <FreeRow span={row.span} />;
-  if (row.kind === 'blocked')
-    return <BlockedRow period={row.period} day={day} />;
-  return row.kind === 'aside' && <AsideRow visit={row.visit} />;
+  if (row.kind === 'free') return <FreeRow span={row.item} />;
+  if (row.kind === 'blocked') return <BlockedRow period={row.item} day={day} />;
+  return row.kind === 'aside' && <AsideRow visit={row.item} />;
 }
 
 function EmptyDay({ plan }: { plan: DayPlan }) {
@@ -43,8 +43,23 @@ function EmptyDay({ plan }: { plan: DayPlan }) {
   );
 }
 
-export function DayView({ plan, updated }: Props) {
+function MapButton({ date }: Pick<DayPlan, 'date'>) {
+  const styles = useStyles();
   const navigation = useNavigation();
+  const button = {
+    icon: MapIcon,
+    label: 'Map',
+    onPress: () => navigation.navigate('DayMap', { date }),
+  };
+  // On a narrow screen the total needs the room that the word would take.
+  return useWindowDimensions().width < 360 ? (
+    <IconButton {...button} color="accent" style={styles.mapIcon} />
+  ) : (
+    <Button {...button} kind="plain" small />
+  );
+}
+
+export function DayView({ plan, updated }: Props) {
   const { date } = plan;
   const rows = agendaOf(plan);
   const roundEnds = rows.findIndex((row) => row.kind === 'home');
@@ -60,22 +75,17 @@ export function DayView({ plan, updated }: Props) {
         <EmptyDay plan={plan} />
       ) : (
         <TotalCard plans={[plan]} updated={updated}>
-          <Button
-            kind="plain"
-            small
-            icon={MapIcon}
-            label="Map"
-            onPress={() => navigation.navigate('DayMap', { date })}
-          />
+          <MapButton date={date} />
         </TotalCard>
       )}
       {rows.map((row, index) => {
-        if (row.kind === 'home') return <HomeRow key={row.key} way={row.way} />;
+        if (row.kind === 'home')
+          return <HomeRow key={row.key} way={row.item} />;
         if (row.kind === 'stop') {
           return (
             <Fragment key={row.key}>
-              <LegRow leg={row.leg} />
-              <StopCard stop={row.leg.to} />
+              <LegRow leg={row.item} />
+              <StopCard stop={row.item.to} />
             </Fragment>
           );
         }

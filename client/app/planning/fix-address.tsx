@@ -18,8 +18,10 @@ export function FixAddress({ stop }: { stop: Stop | null }) {
   const profile = useProfile();
   const save = useSave();
   const changeAddress = useChangeAddress();
-  const [open, setOpen] = useState(false);
   const visit = stop?.visits[0];
+  // A sync can put another stop in this row, and the sheet must not follow it.
+  const { id } = visit ?? profile;
+  const [openFor, setOpenFor] = useState<string>();
 
   async function saveAddress(location: Location) {
     if (visit) return changeAddress(visit, location);
@@ -35,13 +37,13 @@ export function FixAddress({ stop }: { stop: Stop | null }) {
         color="warning"
         icon={MapPinOff}
         label={visit ? 'Fix address' : 'Fix address of home'}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpenFor(id)}
       />
-      {open && (
+      {openFor === id && (
         <FixAddressSheet
           location={visit ?? homeOf(profile)}
           onSave={saveAddress}
-          onClose={() => setOpen(false)}
+          onClose={() => setOpenFor(undefined)}
         />
       )}
     </>

@@ -71,7 +71,7 @@ export function WeekColumn({ column, onOpenDay }: Props) {
         });
 
   return (
-    <View style={styles.column}>
+    <View style={{ flex: column.flex }}>
       {column.blocked.map(({ top, height, reason }, index) => (
         <View key={index} style={[styles.blocked, { top, height }]}>
           <SmallText color="warning">{reason || 'Blocked'}</SmallText>

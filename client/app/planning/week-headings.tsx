@@ -1,5 +1,6 @@
 import type { DayPlan } from '@roundbrush/core/planning/day-plan';
 import { shortTotal, totalText } from '@roundbrush/core/planning/wording';
+import { widthShare } from '@roundbrush/core/planning/week-grid';
 import { count } from '@roundbrush/core/text/format';
 import { type LocalDate, weekdayOf } from '@roundbrush/core/time/calendar';
 import { View } from 'react-native';
@@ -22,7 +23,8 @@ export function WeekHeadings({ plans, onOpenDay }: Props) {
   const today = useToday();
   return (
     <View style={styles.days}>
-      {plans.map(({ date, stays, route }) => {
+      {plans.map((plan) => {
+        const { date, stays, route } = plan;
         const isToday = date === today;
         const booked = stays.length > 0;
         const label = [format.fullDay(date), count(stays.length, 'visit')];
@@ -34,7 +36,7 @@ export function WeekHeadings({ plans, onOpenDay }: Props) {
             key={weekdayOf(date)}
             aria-label={label.join(', ')}
             onPress={() => onOpenDay(date)}
-            style={styles.heading}
+            style={[styles.heading, { flex: widthShare(plan) }]}
           >
             <Text
               variant="caption"

@@ -7,7 +7,7 @@ const across = { position: 'absolute', left: 0, right: 0 } as const;
 const inset = {
   position: 'absolute',
   left: 1,
-  right: 1,
+  right: 0,
   borderRadius: 6,
   overflow: 'hidden',
 } as const;
@@ -16,7 +16,7 @@ export const useStyles = makeStyles((colors) => ({
   days: { flexDirection: 'row', marginLeft: AXIS },
   small: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2, flexShrink: 0 },
 
-  heading: { flex: 1, alignItems: 'center', paddingBottom: 6 },
+  heading: { alignItems: 'center', paddingBottom: 6 },
   number: {
     minWidth: 28,
     paddingVertical: 3,
@@ -37,18 +37,15 @@ export const useStyles = makeStyles((colors) => ({
   },
   layer: { ...across, top: 0, bottom: 0 },
   closed: {
-    flex: 1,
     backgroundColor: colors.quiet,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },
   working: { ...across, backgroundColor: colors.card },
-  column: { flex: 1, marginLeft: 1 },
 
   blocked: {
     ...inset,
-    padding: 2,
-    gap: 2,
+
     alignItems: 'center',
     backgroundColor: colors.warningTint,
     paddingTop: 4,

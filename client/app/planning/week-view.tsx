@@ -59,7 +59,7 @@ export function WeekView({ plans, updated, onOpenDay }: Props) {
       <View style={{ height }}>
         <View style={[styles.days, styles.layer]}>
           {columns.map((column, day) => (
-            <View key={day} style={styles.closed}>
+            <View key={day} style={[styles.closed, { flex: column.flex }]}>
               {column.working.map(({ top, height }, index) => (
                 <View key={index} style={[styles.working, { top, height }]} />
               ))}

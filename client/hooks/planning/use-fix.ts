@@ -1,5 +1,4 @@
 import { dayOf } from '@roundbrush/core/booking/availability';
-import { SEARCH_DAYS } from '@roundbrush/core/booking/nearest';
 import { fixFor } from '@roundbrush/core/planning/fix';
 import { andMore } from '@roundbrush/core/planning/wording';
 import { moveStop } from '@roundbrush/core/travel/move';
@@ -8,13 +7,13 @@ import type { Leg } from '@roundbrush/core/travel/route';
 import { travelOf } from '@roundbrush/core/travel/rule';
 import type { Stop } from '@roundbrush/core/travel/stops';
 import { useMemo } from 'react';
+import { useCalendar } from '../booking/use-calendar';
 import { showFailure, showSaved } from '../feedback';
 import { useDrives } from '../use-drives';
 import { useFormat } from '../use-format';
 import { useNow } from '../use-now';
 import { useDiary, useProfile, useRow } from '../use-records';
 import { update, useSave } from '../use-save';
-import { useCalendar } from './use-plans';
 
 const noPairs: Pair[] = [];
 
@@ -26,7 +25,7 @@ export function useFix(leg: Leg) {
   const save = useSave();
   const now = useNow();
   const date = format.dateOf(leg.to.start);
-  const calendar = useCalendar(date, SEARCH_DAYS);
+  const calendar = useCalendar();
   const { drive } = useDrives(noPairs, [date]);
 
   const { fix, pairs } = useMemo(() => {
