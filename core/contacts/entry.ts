@@ -2,6 +2,7 @@ import { distinctTags } from '../clients/tag-list';
 import { limits } from '../limits';
 import { addressLines } from './address-line';
 import type { ContactDraft } from './draft';
+import { isPersonalLabel } from './labels';
 import { nameOf } from './names';
 import type { Country } from './phone';
 import { isEmail, type Problem, problemsOf } from './problems';
@@ -52,6 +53,7 @@ export function entryOf(raw: RawContact, country: Country): Entry {
   const tags = listed
     .filter((tag) => tag.length <= MAX_TAG_CHARS)
     .slice(0, limits.tags);
+  const mainLabel = numbers[0]?.label ?? '';
   const surplusNumbers = numbers.splice(1 + limits.otherPhones);
 
   const draft: ContactDraft = {
@@ -65,6 +67,7 @@ export function entryOf(raw: RawContact, country: Country): Entry {
     accessNotes: distinct(raw.accessNotes.map(tidyText)).join('\n'),
     preferences: distinct([
       ...raw.notes.map(tidyText),
+      isPersonalLabel(mainLabel) ? `Main number: ${mainLabel}` : '',
       ...moreEmails.map((other) => `Other e-mail: ${other}`),
       ...moreAddresses.map((other) => `Other address: ${other}`),
       ...surplusNumbers.map(({ stored }) => `Other number: ${stored}`),

@@ -40,3 +40,7 @@ export function plainLabel(label: string): string {
   const kind = words.every(wordKind) ? kindAmong(words) : undefined;
   return kind ?? tidyLine(own.slice(0, MAX_LABEL_CHARS));
 }
+
+/** Whether a plain label names a person, as "Daughter" does, and not a kind. */
+export const isPersonalLabel = (label: string) =>
+  !['', 'Main', ...Object.keys(kinds)].includes(label);

@@ -1,4 +1,4 @@
-import { plainLabel } from './labels';
+import { isPersonalLabel, plainLabel } from './labels';
 import { type Country, type PhoneReading, readPhone } from './phone';
 import type { RawPhone } from './raw-contact';
 import { isScientific, plainDigits } from './spreadsheet-digits';
@@ -54,7 +54,7 @@ function rank({ main, label, mobile, doubt, stored }: LabelledNumber) {
   const onlyWords = digitCount(stored) === 0 ? 10 : 0;
   if (label === 'Mobile') return onlyWords + (doubt ? 3 : 1);
   // A mobile under a label such as "Daughter" is somebody else's.
-  const own = ['', 'Main', 'Home', 'Work', 'Other'].includes(label);
+  const own = !isPersonalLabel(label);
   if (own && mobile) return 2;
   return onlyWords + (own && label !== 'Work' ? 4 : 5);
 }

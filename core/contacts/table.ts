@@ -41,7 +41,10 @@ function bestSeparator(text: string) {
 /** The rows of a CSV file that hold a letter or a digit, whatever its separator. */
 export function* readTable(whole: string): Work<TableRow[]> {
   const [hint = '', stated] = /^"?sep=(.)"?[,;\t ]*\n/i.exec(whole) ?? [];
-  const text = whole.slice(hint.length);
+  // Typed lists put a space before a quoted cell, which hides the quote from Papa.
+  const text = whole
+    .slice(hint.length)
+    .replace(/([,;|\t]) {1,20}"(?!")/g, '$1"');
   const delimiter = stated ?? bestSeparator(text);
   const rows: TableRow[] = [];
   let number = 0;

@@ -49,6 +49,9 @@ function decodeQuotedPrintable(value: string, charset = '') {
   });
 }
 
+// ical.js takes the `;` after an escaped backslash for escaped too.
+const BACKSLASH = '\uffff';
+
 /** Rewrites the habits of version 2.1 and of Gmail as standard version 3.0. */
 function standardLine(line: string) {
   const [head = ''] = /^(?:[^":]|"[^"]*"){0,1000}/.exec(line) ?? [];
@@ -66,7 +69,7 @@ function standardLine(line: string) {
     : written;
   const needless = /(^|\.)(N|ADR|ORG)$/i.test(name) ? ':"' : ':";';
   const unescaped = value.replace(/\\(.)/g, (pair, sign: string) =>
-    needless.includes(sign) ? sign : pair,
+    sign === '\\' ? BACKSLASH : needless.includes(sign) ? sign : pair,
   );
   return `${[name, ...typed].join(';')}:${unescaped}`;
 }
@@ -90,6 +93,8 @@ export function readProperty(line: string): CardProperty {
     preferred:
       params.pref === '1' || types.some((type) => /^pref$/i.test(type)),
     // Version 2.1 leaves commas unescaped, so a part may come back as a list.
-    values: values.flat().map((part) => [part].flat().join(', ')),
+    values: values
+      .flat()
+      .map((part) => [part].flat().join(', ').replaceAll(BACKSLASH, '\\')),
   };
 }

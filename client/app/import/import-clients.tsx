@@ -2,7 +2,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { EmptyState } from '@/components/empty-state';
 import { Progress } from '@/components/progress';
 import { Screen } from '@/components/screen';
-import { hasMends, useImport } from '@/hooks/import/use-import';
+import { hasMends, hasUnsavedWork, useImport } from '@/hooks/import/use-import';
 import { useJob } from '@/hooks/import/use-job';
 import { useUndoImport } from '@/hooks/import/use-undo-import';
 import { confirmDiscard, useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -18,13 +18,11 @@ export function ImportClients() {
   const undo = useUndoImport(run);
   const { step, goTo } = flow;
 
-  const preview =
-    step.name === 'preview' || step.name === 'columns'
-      ? step.preview
-      : undefined;
-  const unsaved = preview !== undefined && hasMends(preview);
-  useDiscardGuard(unsaved);
-  const mayDiscard = async () => !unsaved || confirmDiscard();
+  useDiscardGuard(hasUnsavedWork(step));
+
+  const preview = 'preview' in step ? step.preview : undefined;
+  const mayDiscard = async () =>
+    !(preview ? hasMends(preview) : hasUnsavedWork(step)) || confirmDiscard();
   const restart = () => goTo({ name: 'start' });
 
   if (progress) {
@@ -42,7 +40,12 @@ export function ImportClients() {
       return <ImportStart {...flow} trouble={step} onUndo={undo} />;
     case 'ticking':
       return (
-        <TickContacts {...step} onTicked={flow.withTicked} onBack={restart} />
+        <TickContacts
+          {...step}
+          onTick={(ticked) => goTo({ ...step, ticked })}
+          onContinue={() => flow.withTicked(step)}
+          onBack={async () => (await mayDiscard()) && restart()}
+        />
       );
     case 'columns':
       return (
@@ -66,7 +69,10 @@ export function ImportClients() {
             goTo({ ...step, name: 'columns', title: step.preview.title, table })
           }
           onAdd={() => flow.add(step.preview)}
-          onBack={async () => (await mayDiscard()) && restart()}
+          onBack={async () =>
+            (await mayDiscard()) &&
+            goTo(step.preview.ticking ?? { name: 'start' })
+          }
         />
       );
     case 'done':

@@ -1,6 +1,4 @@
 import { search } from '@roundbrush/core/clients/search';
-import type { Entry } from '@roundbrush/core/contacts/entry';
-import type { ListedEntry } from '@roundbrush/core/contacts/listing';
 import { count } from '@roundbrush/core/text/format';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/button';
@@ -9,50 +7,47 @@ import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
-import { confirmDiscard, useDiscardGuard } from '@/hooks/use-discard-guard';
+import type { Ticking } from '@/hooks/import/use-import';
 import { useProfile } from '@/hooks/use-records';
 import { ContactList } from './contact-list';
 import { useStyles } from './contact-list-styles';
 import { toggled } from './tick';
 
-interface Props {
-  contacts: ListedEntry[];
-  limited: boolean;
-  onTicked: (entries: Entry[]) => unknown;
+interface Props extends Ticking {
+  onTick: (ticked: Ticking['ticked']) => void;
+  onContinue: () => unknown;
   onBack: () => void;
 }
 
-export function TickContacts({ contacts, limited, onTicked, onBack }: Props) {
+export function TickContacts({
+  contacts,
+  limited,
+  ticked,
+  onTick,
+  onContinue,
+  onBack,
+}: Props) {
   const styles = useStyles();
   const { country } = useProfile();
   const [query, setQuery] = useState('');
-  const [ticked, setTicked] = useState<ReadonlySet<Entry>>(new Set());
   const found = useMemo(
     () => search(contacts, query, country),
     [contacts, query, country],
   );
   const allTicked = found.every(({ client }) => ticked.has(client.entry));
-  useDiscardGuard(ticked.size > 0);
 
   function toggleAll() {
     const next = new Set(ticked);
     for (const { client } of found)
       next[allTicked ? 'delete' : 'add'](client.entry);
-    setTicked(next);
+    onTick(next);
   }
-
-  const inListOrder = () =>
-    contacts
-      .map(({ client }) => client.entry)
-      .filter((entry) => ticked.has(entry));
 
   return (
     <Screen
       title="Tick your clients"
       scroll={false}
-      onBack={async () =>
-        (ticked.size === 0 || (await confirmDiscard())) && onBack()
-      }
+      onBack={onBack}
       header={
         <Column gap={8} style={styles.search}>
           <SearchField
@@ -69,7 +64,7 @@ export function TickContacts({ contacts, limited, onTicked, onBack }: Props) {
         <Button
           label={ticked.size > 0 ? `Continue with ${ticked.size}` : 'Continue'}
           disabled={ticked.size === 0}
-          onPress={() => onTicked(inListOrder())}
+          onPress={onContinue}
         />
       }
     >
@@ -88,7 +83,7 @@ export function TickContacts({ contacts, limited, onTicked, onBack }: Props) {
         contacts={found}
         searching={query !== ''}
         ticked={ticked}
-        onPress={(entry) => setTicked(toggled(ticked, entry))}
+        onPress={(entry) => onTick(toggled(ticked, entry))}
       />
     </Screen>
   );

@@ -14,10 +14,19 @@ import { type OnProgress, runInSlices, saveInSlices } from './in-slices';
 import { loadFormats } from './load-formats';
 import type { RunJob, Stage } from './use-job';
 
+export interface Ticking {
+  name: 'ticking';
+  contacts: ListedEntry[];
+  limited: boolean;
+  ticked: ReadonlySet<Entry>;
+}
+
 /** The contacts of one file, or those ticked on the phone. */
 export interface Batch {
   title: string;
   table: Table | null;
+  /** The step to go back to, so that no tick is lost. */
+  ticking?: Ticking;
   entries: Entry[];
   /** The positions of new clients that the hairdresser unticked. */
   leftOut: ReadonlySet<number>;
@@ -29,7 +38,7 @@ export interface Preview extends Batch {
 
 export type ImportStep =
   | { name: 'start'; failure?: string; refused?: boolean }
-  | { name: 'ticking'; contacts: ListedEntry[]; limited: boolean }
+  | Ticking
   | { name: 'columns'; title: string; table: Table; preview?: Preview }
   | { name: 'preview'; preview: Preview }
   | { name: 'done'; preview: Preview; importId: string };
@@ -37,7 +46,13 @@ export type ImportStep =
 export const rowsToAdd = ({ rows, leftOut }: Preview) =>
   rows.filter(({ verdict, index }) => verdict === 'new' && !leftOut.has(index));
 
-/** Whether leaving would lose something that was mended and not yet saved. */
+/** Whether leaving would lose ticks or mends that are not saved yet. */
+export function hasUnsavedWork(step: ImportStep) {
+  if (step.name === 'ticking') return step.ticked.size > 0;
+  if (step.name === 'start' || step.name === 'done') return false;
+  return !!step.preview && (!!step.preview.ticking || hasMends(step.preview));
+}
+
 export const hasMends = ({ rows }: Preview) =>
   rows.some(({ verdict, mendedByHand }) => mendedByHand && verdict !== 'known');
 
@@ -93,7 +108,23 @@ export function useImport(run: RunJob) {
       return goTo({ name: 'start', refused: true });
     const listing = listOf(await readEntries(book, stage), country);
     const contacts = await runInSlices(listing, stage('Sorting by name'));
-    goTo({ name: 'ticking', contacts, limited: book.limited });
+    goTo({
+      name: 'ticking',
+      contacts,
+      limited: book.limited,
+      ticked: new Set(),
+    });
+  }
+
+  async function reviewTicked(ticking: Ticking, stage: Stage) {
+    checkContactCount(ticking.ticked.size);
+    const entries = ticking.contacts
+      .map(({ client }) => client.entry)
+      .filter((entry) => ticking.ticked.has(entry));
+    await reviewNew(
+      { title: 'Your phone', table: null, ticking, entries },
+      stage,
+    );
   }
 
   async function addClients(preview: Preview, stage: Stage) {
@@ -125,14 +156,8 @@ export function useImport(run: RunJob) {
     fromPhone: addressBook && (() => read(openAddressBook)),
     withColumns: (title: string, table: Table) =>
       read((stage) => reviewSource(title, table, stage)),
-    withTicked: (entries: Entry[]) =>
-      run(async (stage) => {
-        checkContactCount(entries.length);
-        await reviewNew(
-          { title: 'Phone contacts', table: null, entries },
-          stage,
-        );
-      }),
+    withTicked: (ticking: Ticking) =>
+      run((stage) => reviewTicked(ticking, stage)),
     add: (preview: Preview) => run((stage) => addClients(preview, stage)),
   };
 }
