@@ -1,8 +1,9 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { ensureString } from 'ensure-string';
 import { checkFileSize, ContactFileError } from './file-error';
 
 // Expo's own decoder knows only UTF-8, and Node 20's misreads Windows-1252.
+// In a browser this entry is the browser's own decoder, so nothing changes.
 Object.assign(globalThis, { TextDecoder });
 
 /** Reads UTF-8, UTF-16 and Windows-1252. */

@@ -1,4 +1,7 @@
-import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import {
+  normalizeEncoding,
+  TextDecoder,
+} from '@exodus/bytes/encoding-browser.js';
 import ICAL from 'ical.js';
 import { decodeText } from './decode';
 
