@@ -151,9 +151,12 @@ export function mergeEdit(
       if (outcome === 'stored') outcome = 'overrode';
     }
     for (const field of [...ours, ...changes]) {
+      const was = timesOf(stored, field);
       fields[field] = values[field];
-      const newest = Math.max(edited, timesOf(stored, field).edited);
-      times[field] = { edited: newest, version, arrived };
+      times[field] = {
+        ...(changes.includes(field) ? { version, arrived } : was),
+        edited: Math.max(edited, was.edited),
+      };
     }
   }
 

@@ -1,12 +1,4 @@
-import Sqlite from 'better-sqlite3';
-import {
-  Kysely,
-  type MigrationLockOptions,
-  PostgresDialect,
-  sql,
-  SqliteAdapter,
-  SqliteDialect,
-} from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
@@ -14,41 +6,9 @@ import type { Logger } from 'pino';
 import { OperatorError, type Settings } from '../settings';
 import { migrate } from './migrations';
 import type { Database, Schema } from './schema';
+import { connectSqlite } from './sqlite';
 
-/** Migrates in one locked transaction, which Kysely does only on PostgreSQL. */
-class LockingAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-
-  override async acquireMigrationLock(
-    db: Kysely<unknown>,
-    { lockTable }: MigrationLockOptions,
-  ) {
-    await sql`update ${sql.table(lockTable)} set is_locked = 0`.execute(db);
-  }
-}
-
-class LockingDialect extends SqliteDialect {
-  override createAdapter() {
-    return new LockingAdapter();
-  }
-}
-
-export const connectSqlite = (path: string): Database =>
-  new Kysely<Schema>({
-    dialect: new LockingDialect({
-      async database() {
-        const connection = new Sqlite(path);
-        connection.pragma('journal_mode = WAL');
-        connection.pragma('synchronous = FULL');
-        connection.pragma('foreign_keys = ON');
-        // What is deleted does not linger in the file's free pages.
-        connection.pragma('secure_delete = ON');
-        return connection;
-      },
-    }),
-  });
+export { connectSqlite };
 
 function connectPostgres(connectionString: string, log: Logger): Database {
   const types = new pg.TypeOverrides();

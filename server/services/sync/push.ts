@@ -6,6 +6,7 @@ import {
 import { fieldErrors } from '@roundbrush/core/records/validate';
 import { type Outcome, serverTime } from '@roundbrush/core/sync/merge';
 import { DAY_MS } from '@roundbrush/core/time/calendar';
+import { groupCommit } from '../../models/group-commit';
 import { recordsOf } from '../../models/records';
 import { advanceRun, type Run } from '../../models/runs';
 import type { Database, UserRow, WriteRow } from '../../models/schema';
@@ -85,6 +86,7 @@ function applier(
 
 export function createPush(db: Database, now: () => number) {
   const runs = new Map<string, Run>();
+  const transact = groupCommit(db);
 
   async function store(trx: Database, user: UserRow, changed: Entry[]) {
     if (changed.length === 0) return;
@@ -107,7 +109,7 @@ export function createPush(db: Database, now: () => number) {
     const checked = sent.map(check);
     const writes = checked.filter(isWrite);
 
-    return db.transaction().execute(async (trx) => {
+    return transact(async (trx) => {
       const user = await lockUser(trx, userId);
       if (!user) throw signedOut();
       const set = await loadWorkingSet(recordsOf(trx, userId), writes);
