@@ -15,7 +15,11 @@ test('work that fails is undone, and takes no other work with it', async () => {
     }).catch((error) => error.message);
 
   expect(await Promise.all(['a', 'b'].map(store))).toEqual(['a', 'b']);
-  expect(await Promise.all(['c', 'bad', 'd'].map(store))).toEqual(['c', 'failed', 'd']);
+  expect(await Promise.all(['c', 'bad', 'd'].map(store))).toEqual([
+    'c',
+    'failed',
+    'd',
+  ]);
   const stored = await db.selectFrom('secrets').select('name').execute();
   expect(stored.map(({ name }) => name)).toEqual(['a', 'b', 'c', 'd']);
 });

@@ -1,5 +1,8 @@
 import { compareSync, hashSync } from 'bcryptjs';
 
+// Ctrl-C reaches this process too, but the server ends it, once it is done.
+process.on('SIGINT', () => {});
+
 const COST = 10;
 
 export const hash = (password: string) => hashSync(password, COST);
