@@ -92,7 +92,10 @@ test('a merge moves every record, also those that arrive after it', async () => 
   const late = newVisit(client);
   expect(await phone.push(late)).toEqual(['stored']);
 
-  expect(phone.row(client)).toEqual(tombstone(client));
+  expect(phone.row(client)).toEqual({
+    ...tombstone(client),
+    mergedInto: second.id,
+  });
   expect(phone.row(leg)).toMatchObject(leg.fields);
   for (const moved of [visit, payment, note, photo, late]) {
     expect(phone.row(moved)).toMatchObject({

@@ -45,7 +45,11 @@ export function toEntry(record: RecordRow): Entry {
 }
 
 export function toBody(entry: Entry, userId: string): Row | Tombstone {
-  if (!entry.row) return { id: entry.id, deleted: true };
+  if (!entry.row) {
+    // After a restore, phones must offer a merge again as a merge.
+    const { id, mergedInto } = entry;
+    return { id, deleted: true, ...(mergedInto && { mergedInto }) };
+  }
   return {
     id: entry.id,
     userId,
