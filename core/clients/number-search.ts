@@ -6,7 +6,7 @@ import {
   parseDigits,
 } from 'libphonenumber-js/max';
 import examples from 'libphonenumber-js/mobile/examples';
-import { type Country, phoneKey, phoneRegion } from '../contacts/phone';
+import { type Country, isPlainInternational, phoneKey, phoneRegion } from '../contacts/phone';
 
 interface Dialling {
   code: string;
@@ -47,7 +47,7 @@ function diallingOf(international: string, country: Country) {
 
 /** The digits, after a + if the number starts with + or 00. */
 function compact(number: string) {
-  if (/^\+\d+$/.test(number)) return number;
+  if (isPlainInternational(number)) return number;
   const digits = parseDigits(number.replace(/(\d\s*)\(0\)/, '$1'));
   return /^\D*\+/.test(number) ? `+${digits}` : digits.replace(/^00/, '+');
 }

@@ -119,10 +119,13 @@ export function formatPhone(stored: string, country: Country): string {
   return number.formatInternational();
 }
 
+/** False for a number that was kept as typed, or has an extension. */
+export const isPlainInternational = (number: string) => /^\+\d+$/.test(number);
+
 /** Equal for two ways of writing one number; empty if there are no digits. */
 export function phoneKey(number: string, country: Country): string {
   // Most stored numbers are their own key, and reading one is slow.
-  if (/^\+\d+$/.test(number)) return number;
+  if (isPlainInternational(number)) return number;
   const { stored } = readPhone(number, country);
   const digits = parseDigits(stored);
   return digits && stored.startsWith('+') ? `+${digits}` : digits;

@@ -126,6 +126,25 @@ test('a known name is pointed out, and a shared number offers its address', asyn
   await expect.poll(() => business.rows('clients')).toMatchObject([home, home]);
 });
 
+test('a pasted message adds to what was typed', async ({ app, business }) => {
+  await openNewClient(app, business);
+  await app.field('Phone').fill('0113 496 0456');
+  await app.tap('Paste a message');
+  await app.field('The client’s message').fill('Hi, my name is Noor Haddad. My number is 020 7946 0123.');
+  await app.tap('Fill in the form');
+  await expect(app.field('Phone')).toHaveValue('020 7946 0123');
+  await expect(app.field('Number 2')).toHaveValue('0113 496 0456');
+
+  await app.field('First name').press('Enter');
+  await expect(app.field('Last name')).toBeFocused();
+  await app.field('Label of number 2').fill('x'.repeat(41));
+  await app.tap('Save client');
+  await expect(app.text('Keep this to 40 characters')).toBeVisible();
+  await app.tap('Remove number 2');
+  await app.tap('Save client');
+  await expect.poll(() => business.rows('clients')).toMatchObject([{ lastName: 'Haddad', otherPhones: [] }]);
+});
+
 test('an edit leaves alone what another phone changed', async ({
   app,
   business,

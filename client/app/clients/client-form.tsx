@@ -44,8 +44,8 @@ export function ClientForm({ navigation, route }: ScreenProps<'ClientForm'>) {
   const leave = useDiscardGuard(formState.isDirty);
 
   const prefill = (draft: ContactDraft) =>
-    form.reset(withDraft(form.getValues(), draft, country), {
-      keepDefaultValues: true,
+    form.setValues(withDraft(form.getValues(), draft, country), {
+      shouldDirty: true, shouldValidate: formState.isSubmitted,
     });
 
   const open = (knownId: string) =>

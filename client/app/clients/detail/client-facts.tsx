@@ -1,5 +1,5 @@
 import { hasAddress } from '@roundbrush/core/clients/carry-address';
-import { formatPhone, readPhone } from '@roundbrush/core/contacts/phone';
+import { formatPhone, isPlainInternational, readPhone } from '@roundbrush/core/contacts/phone';
 import { type Location, statusOf } from '@roundbrush/core/places/location';
 import type { Fields } from '@roundbrush/core/records/tables';
 import Clock from 'lucide-react-native/icons/clock';
@@ -63,7 +63,7 @@ export function ClientFacts({ client, onFixAddress }: Props) {
           icon={Phone}
           label={label || 'Other number'}
           value={formatPhone(number, country)}
-          warning={readPhone(number, country).doubt}
+          warning={isPlainInternational(number) ? null : readPhone(number, country).doubt}
         />
       ))}
       {client.email ? (
