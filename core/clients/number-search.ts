@@ -6,7 +6,12 @@ import {
   parseDigits,
 } from 'libphonenumber-js/max';
 import examples from 'libphonenumber-js/mobile/examples';
-import { type Country, isPlainInternational, phoneKey, phoneRegion } from '../contacts/phone';
+import {
+  type Country,
+  isPlainInternational,
+  phoneKey,
+  phoneRegion,
+} from '../contacts/phone';
 
 interface Dialling {
   code: string;

@@ -114,7 +114,9 @@ export function formatPhone(stored: string, country: Country): string {
   const region = phoneRegion(country);
   if (region && number.countryCallingCode === getCountryCallingCode(region)) {
     const local = number.formatNational();
-    if (parse(local, country)?.isEqual(number)) return local;
+    // A number that does not exist may lose its trunk prefix when written so.
+    if (number.isValid() || parse(local, country)?.isEqual(number))
+      return local;
   }
   return number.formatInternational();
 }

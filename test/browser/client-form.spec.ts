@@ -130,7 +130,9 @@ test('a pasted message adds to what was typed', async ({ app, business }) => {
   await openNewClient(app, business);
   await app.field('Phone').fill('0113 496 0456');
   await app.tap('Paste a message');
-  await app.field('The client’s message').fill('Hi, my name is Noor Haddad. My number is 020 7946 0123.');
+  await app
+    .field('The client’s message')
+    .fill('Hi, my name is Noor Haddad. My number is 020 7946 0123.');
   await app.tap('Fill in the form');
   await expect(app.field('Phone')).toHaveValue('020 7946 0123');
   await expect(app.field('Number 2')).toHaveValue('0113 496 0456');
@@ -142,7 +144,9 @@ test('a pasted message adds to what was typed', async ({ app, business }) => {
   await expect(app.text('Keep this to 40 characters')).toBeVisible();
   await app.tap('Remove number 2');
   await app.tap('Save client');
-  await expect.poll(() => business.rows('clients')).toMatchObject([{ lastName: 'Haddad', otherPhones: [] }]);
+  await expect
+    .poll(() => business.rows('clients'))
+    .toMatchObject([{ lastName: 'Haddad', otherPhones: [] }]);
 });
 
 test('an edit leaves alone what another phone changed', async ({

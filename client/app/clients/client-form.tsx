@@ -45,7 +45,8 @@ export function ClientForm({ navigation, route }: ScreenProps<'ClientForm'>) {
 
   const prefill = (draft: ContactDraft) =>
     form.setValues(withDraft(form.getValues(), draft, country), {
-      shouldDirty: true, shouldValidate: formState.isSubmitted,
+      shouldDirty: true,
+      shouldValidate: formState.isSubmitted,
     });
 
   const open = (knownId: string) =>

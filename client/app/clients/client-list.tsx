@@ -84,7 +84,8 @@ export function ClientList({ navigation }: ScreenProps<'Clients'>) {
       {anyClients ? (
         <EntryList
           entries={entries}
-          view={`${list} ${query}`}
+          query={query}
+          filter={list}
           onPress={open}
           empty={
             <NobodyFound

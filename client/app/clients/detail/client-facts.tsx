@@ -1,5 +1,9 @@
 import { hasAddress } from '@roundbrush/core/clients/carry-address';
-import { formatPhone, isPlainInternational, readPhone } from '@roundbrush/core/contacts/phone';
+import {
+  formatPhone,
+  isPlainInternational,
+  readPhone,
+} from '@roundbrush/core/contacts/phone';
 import { type Location, statusOf } from '@roundbrush/core/places/location';
 import type { Fields } from '@roundbrush/core/records/tables';
 import Clock from 'lucide-react-native/icons/clock';
@@ -63,7 +67,11 @@ export function ClientFacts({ client, onFixAddress }: Props) {
           icon={Phone}
           label={label || 'Other number'}
           value={formatPhone(number, country)}
-          warning={isPlainInternational(number) ? null : readPhone(number, country).doubt}
+          warning={
+            isPlainInternational(number)
+              ? null
+              : readPhone(number, country).doubt
+          }
         />
       ))}
       {client.email ? (

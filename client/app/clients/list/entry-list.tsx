@@ -2,7 +2,13 @@ import { type Entry, letterStarts } from '@roundbrush/core/clients/directory';
 import type { Client } from '@roundbrush/core/records/types';
 import { count } from '@roundbrush/core/text/format';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { ClientRow } from '@/components/client-row';
 import { Column } from '@/components/layout';
@@ -12,8 +18,9 @@ import { LetterIndex } from './letter-index';
 
 interface Props {
   entries: readonly Entry<Client>[];
-  /** Names the search and filter. When it changes, the list starts from the top. */
-  view: string;
+  /** When this or the filter changes, the list starts from the top. */
+  query: string;
+  filter?: string;
   onPress: (client: Client) => void;
   header?: ReactElement | null;
   empty: ReactElement;
@@ -21,18 +28,34 @@ interface Props {
 
 /** A shorter list is read at a glance, and needs no letters. */
 const LETTERS_FROM = 12;
+const DRAW_AHEAD = 300;
+const screenfulAtOnce = { initialDrawBatchSize: 10 };
 const keepOffset = { disabled: true };
 
 /** Clients from A to Z, in a card for each letter. */
-export function EntryList({ entries, view, onPress, header, empty }: Props) {
+export function EntryList({
+  entries,
+  query,
+  filter,
+  onPress,
+  header,
+  empty,
+}: Props) {
   const styles = useStyles();
   const list = useRef<FlashListRef<Entry<Client>>>(null);
-  const starts = useMemo(() => letterStarts(entries), [entries]);
-  const lettered = entries.length >= LETTERS_FROM;
+  const lettered = query === '' && entries.length >= LETTERS_FROM;
+  const starts = useMemo(
+    () => (lettered ? letterStarts(entries) : []),
+    [entries, lettered],
+  );
+  const view = `${filter} ${query}`;
+  // Rows out of sight would triple the work of a keystroke, so they wait for a scroll.
+  const [scrolledView, setScrolledView] = useState<string>();
 
   useLayoutEffect(() => {
+    if (scrolledView === undefined || scrolledView === view) return;
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [view]);
+  }, [view, scrolledView]);
 
   function renderItem({ item, index }: { item: Entry<Client>; index: number }) {
     const apart = (other?: Entry<Client>) =>
@@ -59,6 +82,11 @@ export function EntryList({ entries, view, onPress, header, empty }: Props) {
         ref={list}
         data={entries}
         renderItem={renderItem}
+        drawDistance={scrolledView === view ? DRAW_AHEAD : 0}
+        onScroll={({ nativeEvent }) => {
+          if (nativeEvent.contentOffset.y > 0) setScrolledView(view);
+        }}
+        overrideProps={screenfulAtOnce}
         maintainVisibleContentPosition={keepOffset}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!lettered}

@@ -73,18 +73,15 @@ export function LetterIndex({ starts, onJump }: Props) {
         onResponderTerminate={() => setSliding(false)}
         style={styles.index}
       >
-        {shown.map(({ letter }) => (
-          <Text
-            key={letter}
-            variant="label"
-            color="accent"
-            center
-            allowFontScaling={false}
-            style={[styles.indexLetter, { lineHeight }]}
-          >
-            {letter}
-          </Text>
-        ))}
+        <Text
+          variant="label"
+          color="accent"
+          center
+          allowFontScaling={false}
+          style={[styles.indexLetter, { lineHeight }]}
+        >
+          {shown.map(({ letter }) => letter).join('\n')}
+        </Text>
       </View>
       {sliding && (
         <View aria-hidden style={styles.bubble}>

@@ -63,7 +63,7 @@ export function ChooseOther({ client, onChoose }: Props) {
     >
       <EntryList
         entries={others}
-        view={query}
+        query={query}
         onPress={onChoose}
         header={!query && likely.length > 0 ? likelyFirst : null}
         empty={
