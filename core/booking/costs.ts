@@ -12,7 +12,7 @@ export const COST = {
   emptyDay: 3,
   /** Of an empty day's round trip. Later visits nearby will share the rest. */
   emptyDayShare: 0.4,
-  unknownDetour: 15,
+  unknownDrive: 12,
   scrapMinute: 0.1,
   minuteOfWaiting: 0.01,
   minuteOffCentre: 0.003,
@@ -36,18 +36,21 @@ export function drivingCost(
   point: Point | null,
   travel: Travel,
 ) {
-  const detourMin =
-    detourOf(opening, point, travel)?.minutes ?? COST.unknownDetour;
-  if (day.stays.length === 0)
-    return COST.emptyDay + COST.emptyDayShare * detourMin;
+  const detourMin = detourOf(opening, point, travel)?.minutes;
+  if (day.stays.length === 0) {
+    return (
+      COST.emptyDay + COST.emptyDayShare * (detourMin ?? 2 * COST.unknownDrive)
+    );
+  }
 
   const drives = day.stays
     .flatMap((stay) => driveBetween(stay.point, point, travel) ?? [])
     .map(driveMinutes);
-  if (drives.length === 0) return detourMin;
+  if (drives.length === 0) return COST.unknownDrive;
+  const nearest = Math.min(...drives);
   const mean = drives.reduce((a, b) => a + b) / drives.length;
   // Next door to one stop is near enough, however far the others lie.
-  return detourMin + Math.min(mean, NEIGHBOUR_REACH * Math.min(...drives));
+  return (detourMin ?? nearest) + Math.min(mean, NEIGHBOUR_REACH * nearest);
 }
 
 /** Favours a start that leaves either no idle time or enough for a visit. */

@@ -4,6 +4,9 @@ import type { AppointmentService, Client, Service } from '../records/types';
 export type Line = Omit<AppointmentService, 'appointmentId'>;
 export type Terms = Client['serviceTerms'][number];
 
+/** Tells one service from another. A one-off has only its name. */
+export const lineKey = (line: Line) => line.serviceId ?? line.nameSnapshot;
+
 /** A service as this client gets it. */
 export function lineFor(service: Service, terms: readonly Terms[]): Line {
   const own = terms.find(({ serviceId }) => serviceId === service.id);

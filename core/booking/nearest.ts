@@ -1,13 +1,38 @@
-import { addDays } from '../time/calendar';
+import { addDays, type LocalDate } from '../time/calendar';
 import { clockMinutesOf, instantAt, localDateOf } from '../time/zone';
 import { doubting } from '../travel/rule';
 import type { Stop } from '../travel/stops';
 import { dayOf, type Schedule, without } from './availability';
 import { minutesOf, rangeAt } from './ranges';
-import { type Need, openingsOf, STEP_MS } from './slots';
+import { type Need, type Opening, openingsOf, STEP_MS } from './slots';
 
 /** How far a search for room looks before it gives up. */
 export const SEARCH_DAYS = 120;
+
+/** The same time on the wall clock, whatever the clocks do in between. */
+export const sameTimeOn = (date: LocalDate, start: number, timeZone: string) =>
+  instantAt(date, clockMinutesOf(start, timeZone), timeZone);
+
+/** The first day from `first` on where the stop fits, by the test `enough`. */
+export function firstRoom(
+  first: LocalDate,
+  need: Need,
+  schedule: Schedule,
+  now: number,
+  enough = (openings: Opening[]) => openings.length > 0,
+) {
+  let hoursSuffice = false;
+  // Hours repeat weekly: what no day's hours can hold in a week, none ever will.
+  for (let offset = 0; offset < (hoursSuffice ? SEARCH_DAYS : 8); offset++) {
+    const day = dayOf(addDays(first, offset), schedule);
+    const openings = openingsOf(day, need, schedule, now);
+    if (enough(openings)) return { date: day.date, openings };
+    hoursSuffice ||= day.working.some(
+      (range) => minutesOf(range) >= need.durationMin,
+    );
+  }
+  return null;
+}
 
 /**
  * The start nearest to `wanted` that raises no warning, on a five-minute mark:
@@ -20,19 +45,19 @@ export function nearestStart(
   now: number,
 ) {
   const { timeZone } = schedule;
-  const first = localDateOf(Math.max(wanted, now), timeZone);
-  const clock = clockMinutesOf(wanted, timeZone);
+  const room = firstRoom(
+    localDateOf(Math.max(wanted, now), timeZone),
+    need,
+    schedule,
+    now,
+  );
+  if (!room) return null;
 
-  for (let offset = 0; offset < SEARCH_DAYS; offset++) {
-    const day = dayOf(addDays(first, offset), schedule);
-    const target = instantAt(day.date, clock, timeZone);
-    const mark = Math.round(target / STEP_MS) * STEP_MS;
-    const [nearest] = openingsOf(day, need, schedule, now)
-      .map(({ earliest, latest }) => Math.min(Math.max(mark, earliest), latest))
-      .sort((a, b) => Math.abs(a - target) - Math.abs(b - target) || b - a);
-    if (nearest !== undefined) return nearest;
-  }
-  return null;
+  const target = sameTimeOn(room.date, wanted, timeZone);
+  const mark = Math.round(target / STEP_MS) * STEP_MS;
+  return room.openings
+    .map(({ earliest, latest }) => Math.min(Math.max(mark, earliest), latest))
+    .reduce((a, b) => (Math.abs(a - target) < Math.abs(b - target) ? a : b));
 }
 
 /** The nearest time that works for a stop that is already booked. */

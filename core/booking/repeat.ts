@@ -1,10 +1,11 @@
 import { dequal } from 'dequal';
 import type { Appointment } from '../records/types';
-import { addDays, daysBetween, type LocalDate } from '../time/calendar';
-import { clockMinutesOf, instantAt, localDateOf } from '../time/zone';
+import { addDays, daysBetween } from '../time/calendar';
+import { localDateOf } from '../time/zone';
 import { type Schedule, without } from './availability';
 import { type Booking, type Person, stayOf, visitIdsOf } from './booking';
 import { DEFAULT_INTERVAL_DAYS, usualIntervalDays } from './habits';
+import { sameTimeOn } from './nearest';
 import { overlaps, spanOf } from './ranges';
 import { type Warning, warningsFor } from './warnings';
 import { visitsOf } from './writes';
@@ -28,10 +29,6 @@ export function usualRepeat(history: readonly Appointment[]): Repeat {
     visits: 4,
   };
 }
-
-/** The same time on the wall clock, whatever the clocks do in between. */
-export const sameTimeOn = (date: LocalDate, start: number, timeZone: string) =>
-  instantAt(date, clockMinutesOf(start, timeZone), timeZone);
 
 const daysLater = (start: number, days: number, timeZone: string) =>
   sameTimeOn(addDays(localDateOf(start, timeZone), days), start, timeZone);
@@ -98,9 +95,15 @@ export function carryChange(
     localDateOf(before.start, timeZone),
     localDateOf(later.start, timeZone),
   );
+  // Placing an address on the map is no reason to send a later visit there.
+  const { address } = after.location;
+  const elsewhere =
+    address === before.location.address && address !== later.location.address;
   return {
     people,
-    location: ifChanged(before.location, after.location, later.location),
+    location: elsewhere
+      ? later.location
+      : ifChanged(before.location, after.location, later.location),
     start:
       before.start === after.start
         ? later.start

@@ -1,9 +1,15 @@
 import { addDays, type LocalDate, MINUTE_MS } from '../time/calendar';
 import { localDateOf, type Span } from '../time/zone';
 import type { Travel } from '../travel/rule';
-import { type Day, dayOf, type Schedule } from './availability';
-import { SEARCH_DAYS } from './nearest';
-import { freeStarts, type Need, nextQuarterHour } from './slots';
+import { type Day, type Schedule } from './availability';
+import { firstRoom } from './nearest';
+import {
+  freeStarts,
+  type Need,
+  nextQuarterHour,
+  type Opening,
+  startsIn,
+} from './slots';
 
 export const hasRoom = (day: Day, need: Need, travel: Travel, now: number) =>
   freeStarts(day, need, travel, now).length > 0;
@@ -42,9 +48,7 @@ export function nextDayWithRoom(
 ) {
   const today = localDateOf(now, schedule.timeZone);
   const first = after < today ? today : addDays(after, 1);
-  for (let offset = 0; offset < SEARCH_DAYS; offset++) {
-    const day = dayOf(addDays(first, offset), schedule);
-    if (hasRoom(day, need, schedule, now)) return day.date;
-  }
-  return null;
+  const offersStart = (openings: Opening[]) =>
+    startsIn(openings, now).length > 0;
+  return firstRoom(first, need, schedule, now, offersStart)?.date ?? null;
 }

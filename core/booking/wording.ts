@@ -36,12 +36,21 @@ export function bookingWording(
   const dayOf = (instant: number | string) =>
     format.day(format.dateOf(instant));
 
-  function distance(drive: Drive) {
-    const metres = Math.ceil(drive.distanceM / 50) * 50;
-    return (
-      about(drive) +
-      (metres < 1000 ? `${metres} m` : format.km(drive.distanceM))
-    );
+  /** A period that ends at midnight is known by its last day. */
+  const endOf = ({ end }: Span) =>
+    dayOf(end) === dayOf(end - 1)
+      ? `${dayOf(end)}, ${format.time(end)}`
+      : `the end of ${dayOf(end - 1)}`;
+
+  function away({ distanceM }: Drive) {
+    const metres = Math.ceil(distanceM / 50) * 50;
+    return `${metres < 1000 ? `${metres} m` : format.km(distanceM)} away`;
+  }
+
+  function nearness(drive: Drive | null) {
+    if (!drive) return { short: 'Joins a day', long: '' };
+    if (drive.distanceM === 0) return { short: 'Same place', long: 'there ' };
+    return { short: away(drive), long: `${about(drive)}${away(drive)}, ` };
   }
 
   function ago(instant: number | string) {
@@ -53,7 +62,7 @@ export function bookingWording(
     if (why.kind === 'empty-day') {
       return {
         short: 'Free day',
-        long: 'nothing is booked yet, so it can become a day in this area',
+        long: 'nothing else is booked yet',
       };
     }
     if (why.kind === 'on-the-way') {
@@ -64,13 +73,10 @@ export function bookingWording(
       return { short: 'On the way', long: `on your way ${way}` };
     }
     const { other, drive } = why;
-    const where = `${drive ? `${distance(drive)} away, ` : ''}with ${nameOf(other)}`;
+    const near = nearness(drive);
+    const where = `${near.long}with ${nameOf(other)}`;
     return {
-      short: drive
-        ? `${distance(drive)} off`
-        : why.kind === 'after'
-          ? 'After a visit'
-          : 'Before a visit',
+      short: near.short,
       long:
         why.kind === 'after'
           ? `you are ${where} until ${format.time(other.end)}`
@@ -90,7 +96,7 @@ export function bookingWording(
           title: what.period.reason
             ? `Blocked: ${what.period.reason}`
             : 'In a blocked period',
-          text: `This time is blocked until ${dayOf(what.period.end)}, ${format.time(what.period.end)}.`,
+          text: `Until ${endOf(what.period)}.`,
         };
       case 'outside-hours': {
         const hours = what.working.map(({ start, end }) =>
@@ -130,6 +136,8 @@ export function bookingWording(
 
   return {
     ago,
+    day: (date: LocalDate) =>
+      ['Today', 'Tomorrow'][daysBetween(today, date)] ?? format.day(date),
     reason,
     warning,
     noRoom,

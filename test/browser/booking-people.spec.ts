@@ -61,7 +61,7 @@ test('a changed duration and price are remembered, beside a one-off service', as
   await form.openFor('Ada');
   await app.inspect('booking-no-service');
   await form.service('Cut').click();
-  await app.tap('Time or price');
+  await app.tap(/^Change time or price/);
   await app.field('Duration').fill('2');
   await app.field('Price').fill('34,50');
   await app.tap('Done');
@@ -141,7 +141,7 @@ test('a done visit can be corrected, and booked again at the usual interval', as
   await app.open(business);
   await app.tap(/Ada Whitlock/);
   await app.tap(/^Edit/);
-  await app.tap('Time or price');
+  await app.tap(/^Change time or price/);
   await app.field('Price').fill('20');
   await app.role('switch', /^Remember/).click();
   await app.tap('Done');

@@ -43,7 +43,7 @@ function ProposalCard({
       ]}
     >
       <Text {...line} color={ink ?? 'body'}>
-        {format.day(time.date)}
+        {words.day(time.date)}
       </Text>
       <Text variant="heading" color={ink}>
         {format.time(time.start)}

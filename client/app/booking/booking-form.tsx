@@ -1,5 +1,6 @@
 import type { LocalDate } from '@roundbrush/core/time/calendar';
 import { Callout } from '@/components/callout';
+import { ClientBrief } from '@/components/client-brief';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Segmented } from '@/components/segmented';
@@ -23,6 +24,8 @@ export function BookingForm({ onChooseClient, onSaved, ...parts }: Props) {
   const over = people.some(
     ({ visit }) => visit && visit.status !== 'scheduled',
   );
+  const timed = plan.need.durationMin > 0;
+  const alone = people.length === 1 && people[0];
   return (
     <Screen
       kind="form"
@@ -55,16 +58,15 @@ export function BookingForm({ onChooseClient, onSaved, ...parts }: Props) {
           onChoose={() => onChooseClient(index)}
         />
       ))}
-      {plan.need.durationMin === 0 ? (
+      {!timed && (
         <Section title="Best times">
           <Callout text="Choose a service to see the times that fit." />
         </Section>
-      ) : (
-        <>
-          {!over && <BestTimes {...parts} />}
-          <FreeTimes {...parts} />
-        </>
       )}
+      {timed && !over && <BestTimes {...parts} />}
+      {/* Under the best times, so that they show without scrolling. */}
+      {alone && !alone.visit && <ClientBrief clientId={alone.clientId} />}
+      {timed && <FreeTimes {...parts} />}
       <NeedsNotes form={form} />
       <StopOptions
         {...parts}

@@ -26,7 +26,7 @@ export const useStyles = makeStyles((colors) => ({
   },
   proposalUnfit: { backgroundColor: colors.warningTint },
   // These two keep their height when their words change, so no chip moves.
-  reason: { minHeight: 2 * typography.caption.lineHeight, marginBottom: -10 },
+  reason: { minHeight: 2 * typography.caption.lineHeight, marginBottom: -8 },
   status: { minHeight: touchSize, marginVertical: -8 },
   weekBar: { marginVertical: -8, marginRight: -10 },
   grid: { margin: -CHIP_GAP / 2 },

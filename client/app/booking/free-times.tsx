@@ -1,4 +1,4 @@
-import { sameTimeOn } from '@roundbrush/core/booking/repeat';
+import { sameTimeOn } from '@roundbrush/core/booking/nearest';
 import { addDays, type LocalDate } from '@roundbrush/core/time/calendar';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';

@@ -1,5 +1,6 @@
 import { type Person, turnsOf } from '@roundbrush/core/booking/booking';
 import { lastVisitOf, nextVisitOf } from '@roundbrush/core/booking/habits';
+import { lineKey } from '@roundbrush/core/booking/lines';
 import { fullName } from '@roundbrush/core/clients/name';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -29,10 +30,7 @@ interface Props extends PartProps {
 }
 
 const serviceKeys = (lines: Person['lines']) =>
-  lines
-    .map((line) => line.serviceId ?? line.nameSnapshot)
-    .sort()
-    .join();
+  lines.map(lineKey).sort().join();
 
 /** One person at the stop: who they are, what to know, and their services. */
 export function PersonPart({ form, plan, person, index, onChoose }: Props) {
@@ -98,7 +96,7 @@ export function PersonPart({ form, plan, person, index, onChoose }: Props) {
             )}
           </Row>
         </Card>
-        <ClientBrief clientId={client.id} />
+        {together && !person.visit && <ClientBrief clientId={client.id} />}
         {next && (
           <Callout
             icon={CalendarCheck}

@@ -44,37 +44,44 @@ export function ServicePicker({
   const [sheet, setSheet] = useState<'list' | number | null>(null);
   const figures = (minutes: number, cents: number) =>
     `${duration(minutes)} · ${format.money(cents)}`;
+  const total = figures(minutesFor(person), centsFor(person));
 
   return (
     <Section title={title} hint={hint}>
-      <Row wrap role="group" aria-label={title}>
-        {choices.map(({ key, name, chosen, toggle }) => (
-          <Chip key={key} label={name} selected={chosen} onPress={toggle} />
-        ))}
-        {showMore && (
-          <Chip label="More" aria-label="More services" onPress={showMore} />
-        )}
-        <Chip
-          label="One-off"
-          aria-label="One-off service"
-          icon={Plus}
-          onPress={() => setSheet(lines.length)}
-        />
-      </Row>
-      {lines.length > 0 && (
-        <Row spread style={styles.slim}>
-          <Text color="muted">
-            {figures(minutesFor(person), centsFor(person))}
-          </Text>
+      {choices.length === 0 ? (
+        <Text color="muted">
+          You offer no services yet. Type in a one-off for now.
+        </Text>
+      ) : (
+        <Row wrap role="group" aria-label={title}>
+          {choices.map(({ key, name, chosen, toggle }) => (
+            <Chip key={key} label={name} selected={chosen} onPress={toggle} />
+          ))}
+          {showMore && (
+            <Chip label="More" aria-label="More services" onPress={showMore} />
+          )}
+        </Row>
+      )}
+      <Row spread wrap gap={0} style={styles.slim}>
+        {lines.length > 0 && (
           <Button
-            label="Time or price"
+            label={total}
+            aria-label={`Change time or price: ${total}`}
             icon={Pencil}
             kind="plain"
             small
             onPress={() => setSheet(lines.length > 1 ? 'list' : 0)}
           />
-        </Row>
-      )}
+        )}
+        <Button
+          label="One-off"
+          aria-label="One-off service"
+          icon={Plus}
+          kind="plain"
+          small
+          onPress={() => setSheet(lines.length)}
+        />
+      </Row>
       {sheet !== null && (
         <Sheet
           title={

@@ -7,7 +7,11 @@ import { useChangeAddress } from '@/hooks/clients/use-change-address';
 import type { PartProps } from './part-props';
 
 /** Says when travel cannot be checked. A client's own address is mended for good. */
-export function UnplacedAddress({ form, plan }: PartProps) {
+export function UnplacedAddress({
+  form,
+  plan,
+  quiet,
+}: PartProps & { quiet: boolean }) {
   const [fixing, setFixing] = useState(false);
   const changeAddress = useChangeAddress();
   const { location, addressSource } = plan;
@@ -20,7 +24,7 @@ export function UnplacedAddress({ form, plan }: PartProps) {
 
   return (
     <>
-      {!plan.need.point && (
+      {!plan.need.point && !quiet && (
         <Callout
           tone="warning"
           icon={MapPinOff}

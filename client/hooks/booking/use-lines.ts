@@ -2,6 +2,7 @@ import type { Person } from '@roundbrush/core/booking/booking';
 import {
   type Line,
   lineFor,
+  lineKey,
   mergeTerms,
   termsFrom,
 } from '@roundbrush/core/booking/lines';
@@ -11,8 +12,6 @@ import { useState } from 'react';
 import { useRows } from '../use-records';
 
 const SHOWN_AT_FIRST = 5;
-
-const keyOf = (line: Line) => line.serviceId ?? line.nameSnapshot;
 
 /** The services that one person can be given, and the ways to change theirs. */
 export function useLines(
@@ -31,9 +30,9 @@ export function useLines(
     .filter((service) => service.active)
     .map((service) => lineFor(service, terms));
   const all = new Map(
-    [...offered, ...dropped, ...lines].map((line) => [keyOf(line), line]),
+    [...offered, ...dropped, ...lines].map((line) => [lineKey(line), line]),
   );
-  const touched = [...dropped, ...lines].map(keyOf);
+  const touched = [...dropped, ...lines].map(lineKey);
   const brief = !expanded && all.size > SHOWN_AT_FIRST + 1;
 
   const choices = [...all]
@@ -47,7 +46,7 @@ export function useLines(
         if (chosen) setDropped([...dropped, line]);
         onChange({
           lines: chosen
-            ? lines.filter((other) => keyOf(other) !== key)
+            ? lines.filter((other) => lineKey(other) !== key)
             : [...lines, line],
         });
       }

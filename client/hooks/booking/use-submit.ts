@@ -41,9 +41,10 @@ export function useSubmit(
       });
     if (doubts.length === 0) return true;
 
-    const listed = doubts
-      .slice(0, MOST_LISTED)
-      .map(({ when, warning }) => `${when}\n${words.warning(warning).text}`);
+    const listed = doubts.slice(0, MOST_LISTED).map(({ when, warning }) => {
+      const { title, text } = words.warning(warning);
+      return `${when}\n${warning.kind === 'blocked' ? title : text}`;
+    });
     if (doubts.length > MOST_LISTED)
       listed.push(`And ${doubts.length - MOST_LISTED} more.`);
     return confirm({

@@ -1,5 +1,5 @@
 import { dayOf } from '@roundbrush/core/booking/availability';
-import { bestTimes, type Proposal } from '@roundbrush/core/booking/best-times';
+import { bestTimes } from '@roundbrush/core/booking/best-times';
 import { detourOf, reasonFor } from '@roundbrush/core/booking/detour';
 import {
   hasRoom,
@@ -24,9 +24,6 @@ import { useDiary } from '../use-records';
 import type { Draft } from './draft';
 import type { Plan } from './use-plan';
 import { useSteady } from './use-steady';
-
-const startsOf = (proposals: Proposal[]) =>
-  proposals.map(({ start }) => start).join();
 
 /** The proposals keep their places; their figures follow the latest drives. */
 export function useBestTimes(
@@ -63,10 +60,10 @@ export function useBestTimes(
       reason: reasonFor(opening ?? proposal, need.point, schedule),
     };
   });
-  return {
-    times,
-    refresh: startsOf(fresh) === startsOf(shown) ? null : refresh,
-  };
+  // A few minutes' difference is not worth the hairdresser's attention.
+  const outdated =
+    fresh[0]?.date !== shown[0]?.date || times.some((time) => !time.fits);
+  return { times, refresh: outdated ? refresh : null };
 }
 
 export type BestTime = ReturnType<typeof useBestTimes>['times'][number];
