@@ -1,6 +1,6 @@
 import { type Location, pointOf } from '@roundbrush/core/places/location';
 import { Platform } from 'react-native';
-import { openLink } from './open-link';
+import { openLink } from '@/services/open-link';
 
 async function open(url: string, app: string) {
   try {

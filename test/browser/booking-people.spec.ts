@@ -179,3 +179,43 @@ test('the form asks before discarding, and only when there is something to lose'
   await app.tap('Discard');
   await expect(app.text('No visits')).toBeVisible();
 });
+
+test('one of a family moves alone, to a date picked weeks ahead', async ({ app, business }) => {
+  const ben = await business.client('Ben Whitlock', places.weir);
+  const stopId = crypto.randomUUID();
+  await business.visit(ada, at('10:00'), [cut], { stopId });
+  await business.visit(ben, at('10:30'), [cut], { stopId });
+  await app.open(business);
+  await app.tap(/Ben Whitlock/);
+  await app.tap('Move');
+  await app.tap('Leave out Ada');
+  await app.tap('Other date');
+  await app.text(/^29$/).first().click();
+  await expect(app.text('Around Fri 29 Jan')).toBeVisible();
+  await app.tap('Save');
+  await form.expectScheduled([
+    { clientId: ada.id, start: at('10:00') },
+    { clientId: ben.id, start: at('10:30', '2027-01-29'), stopId: null },
+  ]);
+});
+
+test('with no services on offer a one-off will do, and a new client loses nothing entered', async ({ app, business }) => {
+  await business.remove('services', cut.id);
+  await app.open(business);
+  await form.openFor('Ada');
+  await app.inspect('booking-no-services');
+  await app.tap('One-off service');
+  await app.field('Name').fill('Trim');
+  await app.field('Price').fill('12');
+  await app.tap('Add service');
+  await form.chip('10:00').click();
+  await app.field('Client’s needs').fill('Shorter');
+
+  await form.client('Ada').click();
+  await app.field('Name or phone number').fill('Noor Haddad');
+  await app.tap(/^New client/);
+  await app.tap('Save client');
+  await app.tap('Book');
+  const [visit] = await form.expectScheduled([{ start: at('10:00'), totalCents: 1200, needsNote: 'Shorter', address: '' }]);
+  expect(visit.clientId).not.toBe(ada.id);
+});
