@@ -1,7 +1,7 @@
 import addressFormatter from '@fragaria/address-formatter';
 import type { Street } from './street';
 
-type Parts = Parameters<typeof addressFormatter.format>[0];
+
 
 // The library tidies values as it formats them, and can drop or rewrite a real
 // name. It is given only markers, to learn each country's order from.
@@ -11,9 +11,9 @@ function learnOrder(country: string | null) {
   const markers = {
     houseNumber: '77',
     road: 'Rrr',
-    postcode: '99999',
+    postcode: '99',
     city: 'Ccc',
-  } satisfies Parts;
+  };
   const text = addressFormatter.format({
     ...markers,
     countryCode: country ?? undefined,

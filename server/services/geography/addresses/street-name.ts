@@ -42,7 +42,7 @@ export function termsOf(name: string) {
   return shares;
 }
 
-/** The doubt that each kind of unfinished text brings. Infinite once finished. */
+/** The doubt of a word that is cut short. In a finished text it is infinite. */
 interface Unfinished {
   earlierWord: number;
   lastWord: number;
@@ -67,12 +67,14 @@ function leftOutDoubt(word: string) {
   return initial ? 0 : doubt.wordLeftOut;
 }
 
-const describe = (words: string[]) => ({
-  words,
-  forms: words.map(formsOf),
-  telling: tellingWords(words),
-  together: runTogether(words),
-});
+function describe(words: string[]) {
+  const telling = tellingWords(words);
+  // A first name may be given as its initial: "Via G. Garibaldi".
+  const initial = (word: string) =>
+    telling.slice(0, -1).includes(word) && !hasDigit(word) ? [word[0]!] : [];
+  const forms = words.map((word) => [...formsOf(word), ...initial(word)]);
+  return { words, forms, telling, together: runTogether(words) };
+}
 type Wording = ReturnType<typeof describe>;
 
 /** Pairs the typed words off with the name's, in any order. */

@@ -1,6 +1,6 @@
 import { type Point, straightLineM } from '@roundbrush/core/places/point';
 import Sqlite from 'better-sqlite3';
-import { addressWords, runTogether } from '../addresses/words';
+import { addressWords, runTogether, tight } from '../addresses/words';
 import type { Element, Tags } from './read-extract';
 import { type Settlement, reachM } from './settlements';
 
@@ -76,7 +76,7 @@ export function openGatherer(path: string) {
 
   const named = (name: string | null) => ({
     name,
-    nameKey: name && runTogether(addressWords(name))[1],
+    nameKey: name && tight(runTogether(addressWords(name))[1]!),
   });
 
   function pointOf(element: Element): Point | undefined {
