@@ -1,7 +1,11 @@
 export async function openClientsMenu(app, item: 'Import' | 'Export') {
   await app.tab('Clients');
-  await app.tap('Import or export');
-  await app.tap(new RegExp(`^${item} clients`));
+  const menu = app.button('Import or export');
+  const target = app.button(new RegExp(`^${item} clients`));
+  // An empty list has no menu, and offers the import itself.
+  await menu.or(target).waitFor();
+  if (await menu.isVisible()) await menu.click();
+  await target.click();
 }
 
 /** Taps `button`, and answers the file picker that it opens. */
