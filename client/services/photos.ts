@@ -7,6 +7,7 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
+import { shareSeveral } from './share-several';
 
 const fileAt = (path: string) => new File(Paths.document, path);
 const folderOf = (userId: string) =>
@@ -74,9 +75,8 @@ export async function sharePhotos(paths: string[]) {
     }),
   );
 
+  const mimeType = 'image/jpeg';
   const [first, second] = urls;
-  if (first && !second) return shareAsync(first, { mimeType: 'image/jpeg' });
-  // expo-sharing takes one file a call.
-  const { default: Share } = await import('react-native-share');
-  await Share.open({ urls, type: 'image/jpeg', failOnCancel: false });
+  if (first && !second) await shareAsync(first, { mimeType });
+  else await shareSeveral(urls, mimeType);
 }

@@ -6,6 +6,7 @@ import {
   billsOf,
   isPayable,
   onlyUnpaidVisitId,
+  otherBalanceCents,
 } from './balance';
 
 const visit = (id, status, totalCents) => ({ id, status, totalCents });
@@ -68,6 +69,15 @@ describe.each(['scheduled', 'done'])('a %s visit of 40.00', (status) => {
     expect(amountDueCents({ visits, payments }, 'a')).toBe(due);
   });
 });
+
+test.each(['scheduled', 'done', 'cancelled'])(
+  'an old debt stands apart from a %s visit',
+  (status) => {
+    const visits = [visit('a', status, 4000), visit('b', 'done', 3000)];
+    const ledger = { visits, payments: [paid('b', 1000)] };
+    expect(otherBalanceCents(ledger, visits[0])).toBe(2000);
+  },
+);
 
 test('a payment is tied to a visit only when there is no doubt', () => {
   const visits = [

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   hasAddress,
   sameAddress,
@@ -7,10 +6,13 @@ import { statusOf } from '@roundbrush/core/places/location';
 import type { Appointment, Client } from '@roundbrush/core/records/types';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
 import { AddressStatusLine } from '@/components/address/address-status-line';
+import { FixAddressSheet } from '@/components/address/fix-address-sheet';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { Fact } from '@/components/fact';
+import { useChangeAddress } from '@/hooks/clients/use-change-address';
 
 /** Where to go, and how to get in. */
 export function AddressCard({
@@ -20,8 +22,9 @@ export function AddressCard({
   visit: Appointment;
   client: Client;
 }) {
-  const { navigate } = useNavigation();
-  const fix = () => navigate('Booking', { editId: visit.id });
+  const changeAddress = useChangeAddress();
+  const [fixing, setFixing] = useState(false);
+  const fix = () => setFixing(true);
   const status = statusOf(visit);
   const away = hasAddress(client) && !sameAddress(visit, client);
   return (
@@ -49,6 +52,13 @@ export function AddressCard({
           text={client.accessNotes}
         />
       ) : null}
+      {fixing && (
+        <FixAddressSheet
+          location={visit}
+          onSave={(location) => changeAddress(visit, location)}
+          onClose={() => setFixing(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -43,7 +43,9 @@ export function SummaryCard({
               {format.timeRange(visit.start, visit.end)}
             </Text>
             <Text color="muted" numberOfLines={2}>
-              {serviceNames(visit)}
+              {[format.money(visit.totalCents), serviceNames(visit)]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           </Column>
           {visit.status === 'scheduled' && (

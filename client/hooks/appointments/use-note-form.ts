@@ -8,7 +8,7 @@ import {
   type TypedNote,
 } from '@roundbrush/core/visits/note-form';
 import { daySpan } from '@roundbrush/core/time/zone';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useFormat } from '../use-format';
 import { useToday } from '../use-now';
@@ -55,8 +55,21 @@ export function useNoteForm({
     };
   });
   const form = useForm({ defaultValues, resolver: zodResolver(noteForm) });
-  const { control, setFocus } = form;
+  const { control, setFocus, subscribe, trigger } = form;
   const visitId = useWatch({ control, name: 'appointmentId' });
+
+  // "Write a note, or fill in the formula" stands under the text, and must go
+  // when any of the formula is typed.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ errors, type }) {
+          if (type === 'change' && errors?.text) void trigger('text');
+        },
+      }),
+    [subscribe, trigger],
+  );
 
   const fill = (values: Partial<TypedNote>) =>
     form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
