@@ -1,26 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { apiCaller } from '../../dev/demo/upload';
 
 /** Signs up a random account on the server at `url`, to fill and to read. */
 export async function newAccount(url: string) {
   const email = `${randomUUID()}@example.com`;
   const password = randomUUID();
-  let token = '';
-
-  async function call(method: string, path: string, body?: unknown) {
-    const response = await fetch(`${url}/api${path}`, {
-      method,
-      headers: {
-        'content-type': 'application/json',
-        authorization: `Bearer ${token}`,
-      },
-      body: JSON.stringify(body),
-    });
-    if (!response.ok) throw new Error(`${path}: ${await response.text()}`);
-    return response.json();
-  }
-
-  const signedIn = await call('POST', '/auth/sign-up', { email, password });
-  token = signedIn.token;
+  const signedIn = await apiCaller(url)('POST', '/auth/sign-up', {
+    email,
+    password,
+  });
+  const call = apiCaller(url, signedIn.token);
   const stamp = () => ({
     writeId: randomUUID(),
     updatedAt: new Date().toISOString(),
