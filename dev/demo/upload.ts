@@ -27,14 +27,12 @@ export async function upload(
   let cursor: string | null = null;
   for (let from = 0; from < rows.length; from += limits.writesPerSync) {
     const sentAt = new Date().toISOString();
-    const writes = rows
-      .slice(from, from + limits.writesPerSync)
-      .map((row) => ({
-        ...row,
-        kind: 'put',
-        writeId: randomUUID(),
-        updatedAt: sentAt,
-      }));
+    const writes = rows.slice(from, from + limits.writesPerSync).map((row) => ({
+      ...row,
+      kind: 'put',
+      writeId: randomUUID(),
+      updatedAt: sentAt,
+    }));
     const reply: SyncReply = await call('POST', '/sync', {
       cursor,
       sentAt,

@@ -10,7 +10,11 @@ const storedPlaces = async (business) =>
     ]),
   );
 
-test('an address typed with no signal is located once there is one', async ({ app, business, context }) => {
+test('an address typed with no signal is located once there is one', async ({
+  app,
+  business,
+  context,
+}) => {
   await app.open(business);
   await app.tab('Clients');
   await app.tap('Add a client');
@@ -28,9 +32,14 @@ test('an address typed with no signal is located once there is one', async ({ ap
     .toEqual({ Ada: ['27 weir lane', 'house', places.weir.lat] });
 });
 
-test('a pending visit gets its drive, and equal matches wait for a choice', async ({ app, business }) => {
+test('a pending visit gets its drive, and equal matches wait for a choice', async ({
+  app,
+  business,
+}) => {
   const cut = await business.service('Cut', 30, 3000);
-  const ada = await business.client('Ada Whitlock', null, { address: '27 Weir Lane' });
+  const ada = await business.client('Ada Whitlock', null, {
+    address: '27 Weir Lane',
+  });
   await business.client('Bea Norris', null, { address: '12 Mill Road' });
   await business.visit(ada, at('10:00'), [cut]);
   await app.open(business);
@@ -43,12 +52,18 @@ test('a pending visit gets its drive, and equal matches wait for a choice', asyn
   await app.inspect('address-choice');
   await app.tap(/^12 Mill Road.*Dunmere/);
   await app.tap('Save address');
-  await expect.poll(() => storedPlaces(business)).toMatchObject({
-    Bea: [places.millDunmere.label, 'house', places.millDunmere.lat],
-  });
+  await expect
+    .poll(() => storedPlaces(business))
+    .toMatchObject({
+      Bea: [places.millDunmere.label, 'house', places.millDunmere.lat],
+    });
 });
 
-test('a new map moves every address that was not set by hand', async ({ app, business, server }) => {
+test('a new map moves every address that was not set by hand', async ({
+  app,
+  business,
+  server,
+}) => {
   const { kiln, weir } = places;
   await business.client('Ada Whitlock', weir);
   await business.client('Bea Norris', weir, { addressStatus: 'manual' });
@@ -59,7 +74,9 @@ test('a new map moves every address that was not set by hand', async ({ app, bus
     geocode: async () => ({ match: kiln, candidates: [kiln] }),
   });
   await app.page.clock.fastForward('05:00');
-  await expect.poll(() => business.rows('business-profiles')).toMatchObject([{ mapId: 'resurveyed', baseLat: kiln.lat }]);
+  await expect
+    .poll(() => business.rows('business-profiles'))
+    .toMatchObject([{ mapId: 'resurveyed', baseLat: kiln.lat }]);
   expect(await storedPlaces(business)).toEqual({
     Ada: [weir.label, 'house', kiln.lat],
     Bea: [weir.label, 'manual', weir.lat],

@@ -180,7 +180,10 @@ test('the form asks before discarding, and only when there is something to lose'
   await expect(app.text('No visits')).toBeVisible();
 });
 
-test('one of a family moves alone, to a date picked weeks ahead', async ({ app, business }) => {
+test('one of a family moves alone, to a date picked weeks ahead', async ({
+  app,
+  business,
+}) => {
   const ben = await business.client('Ben Whitlock', places.weir);
   const stopId = crypto.randomUUID();
   await business.visit(ada, at('10:00'), [cut], { stopId });
@@ -199,7 +202,10 @@ test('one of a family moves alone, to a date picked weeks ahead', async ({ app, 
   ]);
 });
 
-test('with no services on offer a one-off will do, and a new client loses nothing entered', async ({ app, business }) => {
+test('with no services on offer a one-off will do, and a new client loses nothing entered', async ({
+  app,
+  business,
+}) => {
   await business.remove('services', cut.id);
   await app.open(business);
   await form.openFor('Ada');
@@ -216,6 +222,8 @@ test('with no services on offer a one-off will do, and a new client loses nothin
   await app.tap(/^New client/);
   await app.tap('Save client');
   await app.tap('Book');
-  const [visit] = await form.expectScheduled([{ start: at('10:00'), totalCents: 1200, needsNote: 'Shorter', address: '' }]);
+  const [visit] = await form.expectScheduled([
+    { start: at('10:00'), totalCents: 1200, needsNote: 'Shorter', address: '' },
+  ]);
   expect(visit.clientId).not.toBe(ada.id);
 });

@@ -12,16 +12,26 @@ import { expect, places, test } from './support/fixtures';
 test.use({ serviceWorkers: 'allow' });
 
 const workerInstalled = (page) =>
-  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+  expect
+    .poll(() =>
+      page.evaluate(() => navigator.serviceWorker.controller !== null),
+    )
+    .toBe(true);
 
 /** An address for the server that can stop, with the server's data kept. */
 async function stoppableAddress(url: string) {
   const sockets = new Set<Socket>();
   const relay = createServer((socket) => {
     sockets.add(socket);
-    pipeline(socket, connect(Number(new URL(url).port), '127.0.0.1'), socket, () => {});
+    pipeline(
+      socket,
+      connect(Number(new URL(url).port), '127.0.0.1'),
+      socket,
+      () => {},
+    );
   }).unref();
-  const listen = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening');
+  const listen = (port: number) =>
+    once(relay.listen(port, '127.0.0.1'), 'listening');
   await listen(0);
   const { port } = relay.address() as AddressInfo;
   return {
@@ -40,7 +50,9 @@ async function expectWholeDay(app) {
   await app.tab('History');
   await expect(app.button(/Cut.*Done|Done.*Cut/)).toBeVisible();
   await app.tab('Payments');
-  await expect(app.page.getByTestId('balance')).toContainText(/Balance due\s*£15\.00/);
+  await expect(app.page.getByTestId('balance')).toContainText(
+    /Balance due\s*£15\.00/,
+  );
   await app.tab('Technical notes');
   await expect(app.page.getByTestId('technical-note')).toContainText('6.1');
 }
@@ -90,7 +102,9 @@ test('a whole day offline survives a reload and a 401, and reaches a second phon
   server.switches.unauthorized = false;
   expect(await business.rows('clients')).toEqual([]);
   await app.signIn(business);
-  await expect.poll(() => business.rows('clients')).toMatchObject([{ lat: places.weir.lat }]);
+  await expect
+    .poll(() => business.rows('clients'))
+    .toMatchObject([{ lat: places.weir.lat }]);
 
   await otherApp.open(business);
   await expectWholeDay(otherApp);
@@ -105,7 +119,9 @@ test('the page picks up a new version', async ({ app, page }, testInfo) => {
 
   await appendFile(join(webDir, 'index.html'), '<meta name="second-version">');
   await writeServiceWorker(webDir);
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
   await expect(app.text('A new version of Roundbrush is ready')).toBeVisible();
   await app.tap('Reload');
   await expect(page.locator('meta[name="second-version"]')).toBeAttached();

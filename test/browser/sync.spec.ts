@@ -3,7 +3,9 @@ import { driveApp } from './support/app';
 import { at, expect, test } from './support/fixtures';
 
 const poll = (business, table: string, field: string) =>
-  expect.poll(async () => (await business.rows(table)).map((row) => row[field]).sort());
+  expect.poll(async () =>
+    (await business.rows(table)).map((row) => row[field]).sort(),
+  );
 
 async function draftService(app, name: string) {
   await app.tab('Services');
@@ -19,7 +21,11 @@ async function changeCut(app, label: string, value: string) {
   await app.tap('Save service');
 }
 
-test('two tabs save at once, lose nothing, and sign out together', async ({ app, business, context }) => {
+test('two tabs save at once, lose nothing, and sign out together', async ({
+  app,
+  business,
+  context,
+}) => {
   await app.open(business);
   const tab = await driveApp(await context.newPage());
   await tab.open(business);
@@ -28,7 +34,8 @@ test('two tabs save at once, lose nothing, and sign out together', async ({ app,
   await draftService(tab, 'Toner');
   await Promise.all([app.tap('Save service'), tab.tap('Save service')]);
 
-  for (const each of [app, tab]) await expect(each.button(/^(Braids|Toner) .*£20/)).toHaveCount(2);
+  for (const each of [app, tab])
+    await expect(each.button(/^(Braids|Toner) .*£20/)).toHaveCount(2);
   await app.tab('Planning');
   await expect(app.text('Offline · 2 changes waiting')).toBeVisible();
   await app.inspect('sync-banner');
@@ -47,7 +54,11 @@ test('two tabs save at once, lose nothing, and sign out together', async ({ app,
   expect(tab.complaints).toEqual([]);
 });
 
-test('a 401 leads to Sign-in, and the change waits', async ({ app, business, server }) => {
+test('a 401 leads to Sign-in, and the change waits', async ({
+  app,
+  business,
+  server,
+}) => {
   await business.service('Cut', 30, 3000);
   await app.open(business);
   await draftService(app, 'Braids');
@@ -60,18 +71,31 @@ test('a 401 leads to Sign-in, and the change waits', async ({ app, business, ser
   await poll(business, 'services', 'name').toEqual(['Braids', 'Cut']);
 });
 
-test('a conflict keeps the newer change, with a toast', async ({ app, business, server }) => {
+test('a conflict keeps the newer change, with a toast', async ({
+  app,
+  business,
+  server,
+}) => {
   await business.service('Cut', 30, 3000);
   await app.open(business);
   server.switches.conflict = true;
   await changeCut(app, 'Price', '35');
-  await expect(app.text('The service Cut was also changed on another device')).toBeVisible();
+  await expect(
+    app.text('The service Cut was also changed on another device'),
+  ).toBeVisible();
   await expect(app.button('Cut 30 min £30.00')).toBeVisible();
 });
 
-test('a refused change is kept in plain words until it is discarded', async ({ app, business, context, page }) => {
+test('a refused change is kept in plain words until it is discarded', async ({
+  app,
+  business,
+  context,
+  page,
+}) => {
   const ada = await business.client('Ada Featherstonehaugh-Whitlock');
-  await business.visit(ada, at('10:00'), [await business.service('Cut', 30, 3000)]);
+  await business.visit(ada, at('10:00'), [
+    await business.service('Cut', 30, 3000),
+  ]);
   await app.open(business);
   await app.tap(/Ada Feather/);
   await context.setOffline(true);
@@ -84,7 +108,9 @@ test('a refused change is kept in plain words until it is discarded', async ({ a
 
   await page.reload();
   await app.tap('Review');
-  await expect(page.getByTestId('refused-change')).toContainText(/New payment for Ada.*was deleted.*£30\.00/);
+  await expect(page.getByTestId('refused-change')).toContainText(
+    /New payment for Ada.*was deleted.*£30\.00/,
+  );
   await app.inspect('sync-refused');
   await app.tap('Discard');
   await app.tap('Discard change');
@@ -95,7 +121,9 @@ test('a refused change can be mended', async ({ app, business, page }) => {
   await business.service('Cut', 30, 3000);
   // Stands for a server whose rules are stricter than this release's.
   await page.route('**/api/sync', (route) =>
-    route.continue({ postData: route.request().postData().replace('Odd cut', 'x'.repeat(61)) }),
+    route.continue({
+      postData: route.request().postData().replace('Odd cut', 'x'.repeat(61)),
+    }),
   );
   await app.open(business);
   await changeCut(app, 'Name', 'Odd cut');
@@ -112,7 +140,11 @@ test('a refused change can be mended', async ({ app, business, page }) => {
   await poll(business, 'services', 'name').toEqual(['Dry cut']);
 });
 
-test('a first sync that fails offers a retry, and not Setup', async ({ app, business, page }) => {
+test('a first sync that fails offers a retry, and not Setup', async ({
+  app,
+  business,
+  page,
+}) => {
   await page.route('**/api/sync/essentials', (route) => route.abort());
   await page.goto(business.url);
   await app.signIn(business);
@@ -124,7 +156,11 @@ test('a first sync that fails offers a retry, and not Setup', async ({ app, busi
   await expect(app.role('tab', 'Planning')).toBeVisible();
 });
 
-test('an unreadable copy is replaced only when asked', async ({ app, business, page }) => {
+test('an unreadable copy is replaced only when asked', async ({
+  app,
+  business,
+  page,
+}) => {
   await business.service('Cut', 30, 3000);
   await app.open(business);
   await page.goto(`${business.url}/api/health`);
@@ -146,14 +182,23 @@ test('an unreadable copy is replaced only when asked', async ({ app, business, p
   await expect(app.button(/^Cut 30/)).toBeVisible();
 });
 
-test('Export my data gives every table as JSON', async ({ app, business, page }) => {
+test('Export my data gives every table as JSON', async ({
+  app,
+  business,
+  page,
+}) => {
   const ada = await business.client('Ada Whitlock');
   await app.open(business);
   await app.tab('Clients');
   await expect(app.button(/Ada Whitlock/)).toBeVisible();
   await app.tab('Settings');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Export my data/)]);
-  const { user, tables } = JSON.parse(await readFile(await download.path(), 'utf8'));
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.tap(/^Export my data/),
+  ]);
+  const { user, tables } = JSON.parse(
+    await readFile(await download.path(), 'utf8'),
+  );
   expect(user).toEqual(business.user);
   expect(tables.clients).toEqual([ada]);
   expect(Object.keys(tables)).toHaveLength(10);

@@ -186,14 +186,11 @@ test('no single slip in a street name matters', () => {
 
 test('any text at all gets an answer', () =>
   fc.assert(
-    fc.asyncProperty(
-      fc.string({ unit: 'grapheme' }),
-      async (noise) => {
-        const typed = `27 Weir Lane, Brindle, ${noise}`;
-        expect(labels((await geocode(typed)).candidates)).toEqual([
-          '27 Weir Lane, Brindle ZZ1 8NG',
-        ]);
-        expect((await suggest(noise)).length).toBeLessThanOrEqual(6);
-      },
-    ),
+    fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (noise) => {
+      const typed = `27 Weir Lane, Brindle, ${noise}`;
+      expect(labels((await geocode(typed)).candidates)).toEqual([
+        '27 Weir Lane, Brindle ZZ1 8NG',
+      ]);
+      expect((await suggest(noise)).length).toBeLessThanOrEqual(6);
+    }),
   ));

@@ -120,10 +120,7 @@ test.each(['is stored', 'is still being stored'])(
   },
 );
 
-test.each([
-  ['moved', placeLocation(places.kiln)],
-  ,
-])(
+test.each([['moved', placeLocation(places.kiln)], ,])(
   'a later answer never overwrites an address %s on another phone',
   async (_, edited) => {
     const app = await phone();

@@ -13,7 +13,9 @@ test('11. Geocoding failure', async ({ app, business }) => {
   await expect(app.role('heading', 'Ada Whitlock')).toBeVisible();
   await expect(app.button('Fix address')).toBeVisible();
   await app.inspect('client-fix-address');
-  await expect.poll(() => business.rows('clients')).toMatchObject([{ address: '99 Nowhere Rise', lat: null }]);
+  await expect
+    .poll(() => business.rows('clients'))
+    .toMatchObject([{ address: '99 Nowhere Rise', lat: null }]);
 
   await app.tap('Back');
   await app.tap(/^Ada Whitlock.*Fix address$/);
@@ -22,5 +24,7 @@ test('11. Geocoding failure', async ({ app, business }) => {
   await app.tap(/^27 Weir Lane/);
   await app.tap('Save address');
   await expect(app.text('Fix address')).toHaveCount(0);
-  await expect.poll(() => business.rows('clients')).toMatchObject([{ lat: places.weir.lat }]);
+  await expect
+    .poll(() => business.rows('clients'))
+    .toMatchObject([{ lat: places.weir.lat }]);
 });

@@ -1,8 +1,6 @@
 import addressFormatter from '@fragaria/address-formatter';
 import type { Street } from './street';
 
-
-
 // The library tidies values as it formats them, and can drop or rewrite a real
 // name. It is given only markers, to learn each country's order from.
 const orders = new Map<string | null, ReturnType<typeof learnOrder>>();
