@@ -6,8 +6,9 @@ import {
 } from '@roundbrush/core/records/validate';
 import { changedFields } from '@roundbrush/core/sync/changed-fields';
 import { isDerived, recordKinds } from '@roundbrush/core/sync/record-kinds';
+import { heirOf } from './diary/heir';
 import type { Layer } from './diary/layer';
-import { isLive } from './disk/stored';
+import { isLive, type QueuedWrite } from './disk/stored';
 import type { Edit } from './edits';
 
 /** A save that stored nothing. Its message is fit to show. */
@@ -28,7 +29,7 @@ const gone = (table: TableName) =>
 
 type Values = Record<string, unknown>;
 
-/** Unlinks optional parents that are gone, and names a needed one that is. */
+/** Points the fields at living parents, and names a needed one that is gone. */
 function missingParent(
   draft: Layer,
   table: TableName,
@@ -39,9 +40,9 @@ function missingParent(
     const id = fields[field];
     if (child !== table || typeof id !== 'string' || id === before[field])
       continue;
-    if (isLive(draft.tables[parent].get(id))) continue;
-    if (onDelete === 'cascade') return parent;
-    fields[field] = null;
+    const parents = draft.tables[parent];
+    fields[field] = parents.get(id) ? heirOf(parents, id) : null;
+    if (!fields[field] && onDelete === 'cascade') return parent;
   }
   return null;
 }
@@ -51,7 +52,7 @@ export function planWrite(
   draft: Layer,
   edit: Edit,
   stamp: Pick<Write, 'writeId' | 'updatedAt'>,
-): Write | null {
+): QueuedWrite | null {
   const { table, id } = edit;
   const target = { ...stamp, table, id };
   const row = draft.tables[table].get(id);
@@ -79,7 +80,7 @@ export function planWrite(
     throw new SaveError(Object.values(checked.errors)[0]!, checked.errors);
   if (!row) {
     const fields = { ...checked.value, createdAt: stamp.updatedAt };
-    return { kind: 'put', ...target, fields };
+    return { kind: 'put', ...target, fields, isNew: true };
   }
   const change = changedFields(table, before, checked.value);
   return change && { kind: 'put', ...target, ...change };

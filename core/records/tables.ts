@@ -36,6 +36,8 @@ export type Row<T extends TableName = TableName> = RowMeta & Fields<T>;
 export interface Tombstone {
   id: string;
   deleted: true;
+  /** For a client who was merged: the one who took over the records. */
+  mergedInto?: string;
 }
 
 /** Fields that make sense only together, so they are sent and merged as one. */

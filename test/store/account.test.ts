@@ -1,3 +1,4 @@
+import { update } from '@/store/edits';
 import { expect, test } from 'vitest';
 import { launch, newClient, newLogin, server, signedIn } from './app';
 
@@ -48,6 +49,29 @@ test('signing out offline keeps unsent writes from the next person, and ends the
   await app.signIn(first.login);
   await app.sync();
   expect((await signedIn(first.login)).diary().rows('clients')).toHaveLength(1);
+});
+
+test('a conflict that is answered after sign-out is told only to its owner', async () => {
+  const app = await signedIn();
+  const client = newClient();
+  await app.save(client);
+  await app.sync();
+  const other = await signedIn(app.login);
+  await other.save(update('clients', client.id, { phone: '1' }));
+  await other.sync();
+
+  app.network.online = false;
+  await app.save(update('clients', client.id, { phone: '2' }));
+  await app.sync();
+  app.network.online = ({ path }) =>
+    path === '/sync' && app.signOut().then(() => true);
+  await app.sync();
+  expect(app.hardware.notices).toEqual([]);
+
+  app.network.online = true;
+  await app.signIn(app.login);
+  await app.sync();
+  expect(app.hardware.notices).toEqual([expect.stringContaining('Ada')]);
 });
 
 test("deleting the account wipes that user's storage, but not on a wrong password", async () => {

@@ -18,7 +18,10 @@ export const newLogin = () => ({
   password: randomUUID(),
 });
 
-/** Starts the real store on `hardware`, talking to the stand-in server. */
+/**
+ * Starts the real store on `hardware`, talking to the stand-in server.
+ * `online` may be a function, which decides for each call.
+ */
 export async function launch(
   hardware = new Hardware(),
   { online = true } = {},
@@ -27,7 +30,8 @@ export async function launch(
   const network = { online, calls: [] as Call[], inFlight: 0, mostInFlight: 0 };
   const run = standInDevice(hardware, {
     async transport(call) {
-      if (!network.online)
+      const { online } = network;
+      if (!(typeof online === 'function' ? await online(call) : online))
         throw new ApiError(0, { code: 'unreachable', message: 'No signal.' });
       network.calls.push(call);
       network.mostInFlight = Math.max(network.mostInFlight, ++network.inFlight);

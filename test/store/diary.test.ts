@@ -1,6 +1,7 @@
 import { remove, update } from '@/store/edits';
 import { DAY_MS, MINUTE_MS } from '@roundbrush/core/time/calendar';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { launch, newClient, newPayment, newVisit, signedIn } from './app';
 
@@ -72,6 +73,26 @@ test('a merge hands the records over', async () => {
     { id: visit.id },
   ]);
   expect(diary.rowsOf('payments', 'clientId', heir.id)).toHaveLength(1);
+});
+
+test('a service counts as used while a visit has it', async () => {
+  const { app, diary, visit } = await withVisit();
+  const [cut, toner] = [randomUUID(), randomUUID()];
+  const used = () => [cut, toner].filter(diary.usesService);
+  const book = (...ids) => {
+    const line = { nameSnapshot: 'Any', durationMin: 30, priceCents: 0 };
+    const services = ids.map((serviceId) => ({ serviceId, ...line }));
+    return app.save(update('appointments', visit.id, { services }));
+  };
+  expect(used()).toEqual([]);
+  app.network.online = true;
+  await book(cut, toner, toner);
+  expect(used()).toEqual([cut, toner]);
+  await app.sync();
+  await book(cut);
+  expect(used()).toEqual([cut]);
+  await app.sync();
+  expect(used()).toEqual([cut]);
 });
 
 test('a list keeps its identity until one of its rows changes', async () => {

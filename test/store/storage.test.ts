@@ -1,10 +1,10 @@
-import { update } from '@/store/edits';
+import { remove, update } from '@/store/edits';
 import { tableNames } from '@roundbrush/core/records/tables';
 import { readdirSync, readFileSync } from 'node:fs';
 import { setImmediate as settle } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { Hardware } from '../stand-ins/phone';
-import { launch, newClient, signedIn } from './app';
+import { launch, newClient, newVisit, signedIn } from './app';
 
 // Outside production, redux-persist logs each write that fails.
 vi.spyOn(console, 'error').mockImplementation(() => {});
@@ -30,6 +30,34 @@ test('a save on a full disk is shown, and leaves nothing behind', async () => {
   app.hardware.room = Infinity;
   await app.save(newClient());
   expect((await relaunch(app)).diary().rows('clients')).toHaveLength(1);
+});
+
+test('a write that fails with no reason given is not taken for stored', async () => {
+  const app = await offline();
+  // So an IndexedDB transaction fails when one of its requests does.
+  app.device.storage.commit = () => Promise.reject(null);
+  await expect(app.save(newClient())).rejects.toThrow('Could not save');
+  expect(app.diary().rows('clients')).toEqual([]);
+});
+
+test('saves made before the diary is parsed reach the right rows', async () => {
+  const first = await signedIn();
+  const all = clients(900);
+  const visits = all.map(({ id }) => newVisit(id));
+  await first.save(all, visits);
+  await first.sync();
+
+  const app = await relaunch(first);
+  await app.save(update('clients', all[0].id, { phone: '1' }));
+  await app.save(remove('clients', all[1].id), newClient());
+  await app.sync();
+  app.network.online = true;
+  await app.sync();
+  for (const { diary } of [await relaunch(app), await signedIn(first.login)]) {
+    expect(diary().rows('clients')).toHaveLength(900);
+    expect(diary().rows('appointments')).toHaveLength(899);
+    expect(diary().row('clients', all[0].id).phone).toBe('1');
+  }
 });
 
 test('killed at any write, a save is whole or absent, and leftovers are swept', async () => {

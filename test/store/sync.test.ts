@@ -148,6 +148,31 @@ test('a new phone is ready on the essentials, and never passes through Setup', a
   expect(app.status().complete).toBe(true);
 });
 
+test('a first pull that is cut short goes on where it stopped, with what was saved meanwhile', async () => {
+  const old = await signedIn();
+  const preferences = 'x'.repeat(6000);
+  await old.save(
+    newProfile(),
+    Array.from({ length: 1000 }, () => newClient({ preferences })),
+  );
+  await old.sync();
+
+  const cut = await launch(undefined, { online: ({ body }) => !body?.cursor });
+  await cut.signIn(old.login);
+  await cut.sync();
+  await cut.save(newClient());
+  expect(cut.status()).toMatchObject({ complete: false, waiting: 1 });
+  expect(cut.diary().rows('clients').length).toBeGreaterThan(1);
+
+  const app = await launch(cut.hardware);
+  await app.sync();
+  await old.sync();
+  expect(app.network.calls[0].body.cursor).not.toBeNull();
+  expect(app.status()).toMatchObject({ complete: true, waiting: 0 });
+  for (const { diary } of [app, old])
+    expect(diary().rows('clients')).toHaveLength(1001);
+});
+
 test('failed tries back off up to a minute', async () => {
   const app = await signedIn();
   app.fireTimers();

@@ -29,6 +29,8 @@ export interface Diary {
   ): Row<T>[];
   /** The visits of any status that overlap the span, by start. */
   visitsIn(span: Span): Appointment[];
+  /** Whether any visit, of any status, has this service. */
+  usesService(serviceId: string): boolean;
   profile(): Profile | undefined;
   subscribe(listener: DiaryListener): () => void;
 }
@@ -85,6 +87,8 @@ export function createDiary(view: View, userId: string) {
       remembered(queries, 'appointments', `${span.start} ${span.end}`, () =>
         findVisits(view, span),
       ),
+    usesService: (id) =>
+      view.shown.tables.appointments.some('serviceId', id, () => true),
     profile: () => diary.row('business-profiles', userId),
     subscribe(listener) {
       listeners.add(listener);

@@ -1,11 +1,13 @@
-import type { DeleteWrite, PutWrite, Write } from '@roundbrush/core/api/sync';
+import type { DeleteWrite, PutWrite } from '@roundbrush/core/api/sync';
 import {
   references,
   type Row,
   type TableName,
   tableNames,
 } from '@roundbrush/core/records/tables';
-import { isLive, type StoredRow } from '../disk/stored';
+import { dequal } from 'dequal/lite';
+import { isLive, type QueuedWrite, type StoredRow } from '../disk/stored';
+import { heirOf } from './heir';
 import { type IndexName, RowSet, type TableReader } from './row-set';
 
 export const byTable = <Value>(make: (table: TableName) => Value) =>
@@ -35,6 +37,13 @@ class LayerTable implements TableReader {
     return this.over(this.below.where(index, key), this.own.where(index, key));
   }
 
+  some(index: IndexName, key: string, counts: (id: string) => boolean) {
+    return (
+      this.own.some(index, key, counts) ||
+      this.below.some(index, key, (id) => !this.own.get(id) && counts(id))
+    );
+  }
+
   /** An edited row keeps its place, and new rows follow. */
   private over(below: Row[], own: Row[]) {
     const unplaced = new Set<StoredRow>(own);
@@ -48,9 +57,14 @@ class LayerTable implements TableReader {
   }
 }
 
+type Links = Record<string, string | null>;
+
 // The queue is replayed after every reply. The same write on the same row
 // gives the same object, so screens see no change where there is none.
-const replayed = new WeakMap<PutWrite, { before?: Row; after: Row }>();
+const replayed = new WeakMap<
+  PutWrite,
+  { before?: Row; links: Links; after: Row }
+>();
 
 /** Writes applied on top of other tables, the way the server will apply them. */
 export class Layer {
@@ -69,47 +83,43 @@ export class Layer {
     return new Layer(this.userId, this.tables);
   }
 
-  apply(write: Write) {
-    if (write.kind === 'put') this.put(write);
+  apply(write: QueuedWrite) {
+    if (write.kind === 'put') this.put(write, write.isNew);
     else this.remove(write);
   }
 
-  private set(table: TableName, row: StoredRow) {
-    this.willChange?.(table, row.id, this.tables[table].get(row.id));
-    this.tables[table].own.set(row.id, row);
+  private set(table: TableName, before: Row | undefined, after: StoredRow) {
+    this.willChange?.(table, after.id, before);
+    this.tables[table].own.set(after.id, after);
   }
 
-  private put(write: PutWrite) {
+  private put(write: PutWrite, isNew = false) {
     const { table, id, updatedAt, fields } = write;
-    const before = this.tables[table].get(id);
+    const before = isNew ? undefined : this.tables[table].get(id);
     if (before && !isLive(before)) return;
     if (!before && write.previous) return;
     if (before && write.reoffer && before.updatedAt >= updatedAt) return;
-    if (this.lostParent(write)) return;
+    const links = this.linksOf(write);
+    if (!links) return;
     let known = replayed.get(write);
-    if (!known || known.before !== before) {
-      const after = {
-        id,
-        userId: this.userId,
-        ...before,
-        ...fields,
-        updatedAt,
-      } as Row;
-      replayed.set(write, (known = { before, after }));
+    if (!known || known.before !== before || !dequal(known.links, links)) {
+      const { userId } = this;
+      const after = { id, userId, ...before, ...fields, ...links, updatedAt };
+      replayed.set(write, (known = { before, links, after: after as Row }));
     }
-    this.set(table, known.after);
+    this.set(table, before, known.after);
   }
 
-  private lostParent({ table, fields }: PutWrite) {
-    return references.some((reference) => {
-      if (reference.table !== table || reference.onDelete !== 'cascade')
-        return false;
-      const parentId = fields[reference.field];
-      const parent =
-        typeof parentId === 'string' &&
-        this.tables[reference.parent].get(parentId);
-      return parent && !isLive(parent);
-    });
+  /** The parents that a write names, as they now are. Null if a needed one is gone. */
+  private linksOf({ table, fields }: PutWrite) {
+    const links: Links = {};
+    for (const { table: child, field, parent, onDelete } of references) {
+      const id = fields[field];
+      if (child !== table || typeof id !== 'string') continue;
+      links[field] = heirOf(this.tables[parent], id);
+      if (!links[field] && onDelete === 'cascade') return null;
+    }
+    return links;
   }
 
   private remove({
@@ -117,12 +127,17 @@ export class Layer {
     id,
     mergeInto,
   }: Pick<DeleteWrite, 'table' | 'id' | 'mergeInto'>) {
-    this.set(table, { id, deleted: true });
+    const before = this.tables[table].get(id);
+    if (before && !isLive(before)) return;
+    const heir = mergeInto && heirOf(this.tables[table], mergeInto);
+    // With nobody to take over the records, the server keeps the client.
+    if (heir === null || heir === id) return;
+    this.set(table, before, { id, deleted: true, mergedInto: heir });
     for (const { table: childTable, field, parent, onDelete } of references) {
       if (parent !== table) continue;
       for (const child of this.tables[childTable].where(field, id)) {
-        if (mergeInto || onDelete === 'unlink') {
-          this.set(childTable, { ...child, [field]: mergeInto ?? null });
+        if (heir || onDelete === 'unlink') {
+          this.set(childTable, child, { ...child, [field]: heir ?? null });
         } else {
           this.remove({ table: childTable, id: child.id });
         }

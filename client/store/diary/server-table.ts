@@ -3,6 +3,9 @@ import { appended, type Page, type Pages, revised } from '../disk/page';
 import type { StoredRow } from '../disk/stored';
 import { type IndexName, RowSet, type TableReader } from './row-set';
 
+const lastDayOf = ({ days }: Page<StoredRow>) =>
+  Date.parse(days?.[1] ?? '') || 0;
+
 /** One table as the server last told it. Pages are parsed as reads need them. */
 export class ServerTable implements TableReader {
   readonly rows = new RowSet();
@@ -25,6 +28,11 @@ export class ServerTable implements TableReader {
     if (index === 'date') this.readDays(key, key);
     else if (index !== 'startDay') this.readPages(() => true);
     return this.rows.where(index, key);
+  }
+
+  some(index: IndexName, key: string, counts: (id: string) => boolean) {
+    this.readPages(() => true);
+    return this.rows.some(index, key, counts);
   }
 
   readDays(first: string, last: string) {
@@ -67,7 +75,8 @@ export class ServerTable implements TableReader {
   /** Starts from stored pages without parsing them. */
   open(pages: Pages<StoredRow>) {
     this.pages = pages;
-    this.unread = [...pages];
+    // A search by id starts from the end, where the coming days then are.
+    this.unread = [...pages].sort((a, b) => lastDayOf(a) - lastDayOf(b));
   }
 
   /** The pages as they would be with these rows. Null drops a row. */

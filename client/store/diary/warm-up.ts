@@ -12,6 +12,7 @@ function* steps({ server }: View) {
   }
   yield server.appointments.rows.index('stopId');
   yield server.appointments.rows.index('seriesId');
+  yield server.appointments.rows.index('serviceId');
   for (const table of tableNames) {
     while (server[table].readNext()) yield;
   }

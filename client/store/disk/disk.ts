@@ -55,7 +55,9 @@ export async function openDisk(
     serialize: false,
     deserialize: false,
     timeout: 0,
-    writeFailHandler: (error: Error) => (writeFailure = error),
+    // IndexedDB can fail with null for its error.
+    writeFailHandler: (error: Error | null) =>
+      (writeFailure = error ?? new Error('The write failed')),
   };
   const store = configureStore({
     reducer: persistReducer(config, reducer),

@@ -11,7 +11,7 @@ import type { Pages } from './page';
 
 export const STORAGE_VERSION = 1;
 
-export type StoredRow = Row | (Tombstone & { mergedInto?: string });
+export type StoredRow = Row | Tombstone;
 
 export const isLive = (row: StoredRow | null | undefined): row is Row =>
   row != null && !('deleted' in row);
@@ -21,6 +21,8 @@ export type QueuedWrite = Write & {
   clock?: ClockReading;
   /** The record in words, since it may be gone by the time the answer comes. */
   record?: string;
+  /** No stored row has this id, so no page need be parsed in search of it. */
+  isNew?: boolean;
 };
 
 /** A write that the server would not take. */

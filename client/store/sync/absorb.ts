@@ -46,7 +46,10 @@ export function absorb(
   const queue = revised(stored.lists.queue, (write) => {
     const pulled = rows[write.table].get(write.id);
     const result = resultOf.get(write.writeId);
-    if (!result) return isNeedless(write, pulled) ? null : write;
+    if (!result && isNeedless(write, pulled)) return null;
+    // The row can be there before the answer, if an earlier answer was lost.
+    if (!result)
+      return pulled && write.isNew ? { ...write, isNew: false } : write;
     // Changes are listed after the writes are stored, so they are the newer.
     rows[write.table].set(write.id, pulled ?? result.row);
     if (result.outcome === 'refused' && !isDerived(write.table)) {

@@ -20,9 +20,10 @@ function fateOf(write: QueuedWrite, result: WriteResult) {
     return 'was also changed on another device. Your change was kept.';
   }
   if (result.outcome === 'stored' && !offerLost(write, result)) return null;
-  return isLive(result.row)
-    ? 'was also changed on another device. The newer change from there was kept.'
-    : 'was deleted on another device, so your change was not kept.';
+  if (isLive(result.row))
+    return 'was also changed on another device. The newer change from there was kept.';
+  const ending = result.row.mergedInto ? 'merged with a duplicate' : 'deleted';
+  return `was ${ending} on another device, so your change was not kept.`;
 }
 
 /** One toast for a reply's conflicts and refusals. Null if it had none. */

@@ -38,7 +38,7 @@ function* outgoing(
   queue: Lists['queue'],
   clocks: ClockReading,
 ): Iterable<Write> {
-  for (const { clock, record, ...write } of itemsOf(queue)) {
+  for (const { clock, record, isNew, ...write } of itemsOf(queue)) {
     if (!write.reoffer) {
       write.updatedAt = toIso(
         editTime(Date.parse(write.updatedAt), clock ?? null, clocks),
@@ -70,6 +70,8 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
   /** On a full disk the same answer comes at every try, but is told once. */
   function tell(text: string | null) {
     if (text === null || text === unstoredNotice) return;
+    // After a sign-out, whoever holds the phone must not see clients' names.
+    if (disk.closed) return;
     device.showNotice({ text: (unstoredNotice = text) });
   }
 

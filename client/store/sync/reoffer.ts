@@ -2,7 +2,7 @@ import { tableNames } from '@roundbrush/core/records/tables';
 import { isDerived } from '@roundbrush/core/sync/record-kinds';
 import { toIso } from '@roundbrush/core/time/calendar';
 import type { Device } from '../device';
-import type { TableReader } from '../diary/row-set';
+import { heirOf } from '../diary/heir';
 import type { View } from '../diary/view';
 import { appended, itemsOf } from '../disk/page';
 import {
@@ -13,17 +13,6 @@ import {
   withProgress,
 } from '../disk/stored';
 import { recordName } from './record-name';
-
-/** The living client that a deleted one was merged into, by however many steps. */
-function heirOf(rows: TableReader, id: string) {
-  const line = new Set([id]);
-  for (const link of line) {
-    const row = rows.get(link);
-    if (isLive(row)) return link;
-    if (row?.mergedInto) line.add(row.mergedInto);
-  }
-  return undefined;
-}
 
 /**
  * What is stored on learning that the server went back to a backup: every row
@@ -57,7 +46,7 @@ export function afterRestore(view: View, stored: Stored, device: Device) {
           kind: 'delete',
           ...target,
           updatedAt: now,
-          mergeInto: heirOf(rows, id),
+          mergeInto: heirOf(rows, id) ?? undefined,
         });
       }
     }
