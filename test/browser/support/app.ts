@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { at } from './business';
+import { finders } from './finders';
 
 const CREDENTIALS_KEY = 'roundbrush.credentials';
 
@@ -22,27 +23,12 @@ export async function driveApp(page: Page) {
   });
   await page.clock.install({ time: at('08:00') });
 
-  const front = page
-    .locator('[aria-modal="true"]')
-    .or(page.locator('#root'))
-    .last();
-  const role = (kind, name?: string | RegExp) =>
-    front.getByRole(kind, { name, exact: true });
-  const button = (name: string | RegExp) => role('button', name);
-  const field = (label: string | RegExp) =>
-    front.getByLabel(label, { exact: true }).filter({ visible: true });
+  const found = finders(page);
+  const { role, button } = found;
 
   return {
-    page,
+    ...found,
     complaints,
-    role,
-    button,
-    field,
-    /** Visible text: a part of it, or a pattern. */
-    text: (text: string | RegExp) =>
-      page.getByText(text).filter({ visible: true }),
-    tap: (name: string | RegExp) => button(name).click(),
-    tab: (name: string) => role('tab', name).click(),
 
     /** Opens the app already signed in to `account`. */
     async open(account) {
@@ -60,13 +46,6 @@ export async function driveApp(page: Page) {
       await expect(
         role('tab', 'Settings').or(button('Continue')),
       ).toBeVisible();
-    },
-
-    /** Signs in through the screen. */
-    async signIn({ email, password }) {
-      await field('E-mail').fill(email);
-      await field('Password').fill(password);
-      await button('Sign in').click();
     },
 
     /** Picks "HH:mm" in the open time picker. */
