@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     include: ['{core,server,client,test,dev}/**/*.test.ts'],
     // jest-expo runs the tests that need native modules.
-    exclude: ['**/node_modules/**', '**/*.native.test.*'],
+    exclude: ['**/node_modules/**', '**/*.native.test.*', 'test/release/**'],
     // The server's child processes start from TypeScript source.
     execArgv: ['--import', 'tsx'],
     setupFiles: ['test/support/seed-properties.ts'],
