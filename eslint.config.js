@@ -43,6 +43,11 @@ export default defineConfig([
     },
   },
   {
+    // Only the app's bundler needs each setting spelled out.
+    ignores: ['client/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.native.test.*', 'test/native/**'],
     languageOptions: { globals: globals.jest },
   },
