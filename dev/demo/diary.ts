@@ -142,9 +142,16 @@ export function sampleDiary(plan: DiaryPlan) {
     });
   }
 
+  // The days take the neighbourhoods in turn, so each client has a rhythm.
+  const rota = clients
+    .map((_, first) => ({ first, turn: random() }))
+    .filter(({ first }) => first % plan.perDay === 0)
+    .sort((a, b) => a.turn - b.turn);
+  let daysWorked = 0;
+
   /** Books up to `wanted` neighbours, and tells how many fitted. */
   function addDay(date: LocalDate, wanted: number) {
-    const first = below(clients.length);
+    const { first } = rota[daysWorked++ % rota.length]!;
     let last = { ref: 'home', place: home, freeAt: 0 };
     for (let booked = 0; booked < wanted; booked++) {
       const client = clients[(first + booked) % clients.length]!;

@@ -15,7 +15,7 @@ export const demoLogin = {
   password: 'roundbrush-demo',
 };
 
-/** Starts a server whose data is made anew: one account, with a month around `now`. */
+/** Starts a server whose data is made anew: one account, with a diary around `now`. */
 export async function startDemo(now: number, timeZone: string, settings = {}) {
   const DATA_DIR = join(root, '.cache/demo-data');
   rmSync(DATA_DIR, { recursive: true, force: true });
@@ -26,6 +26,7 @@ export async function startDemo(now: number, timeZone: string, settings = {}) {
   // Empty values keep the demo away from whatever a .env file points to.
   const url = await serve({
     DATA_DIR,
+    LOG_LEVEL: 'warn',
     SMTP_URL: mail.url,
     DATABASE_URL: '',
     VALHALLA_URL: '',
@@ -40,7 +41,7 @@ export async function startDemo(now: number, timeZone: string, settings = {}) {
   );
   const call = apiCaller(url, token);
   const { map } = await call<MapReply>('GET', '/map');
-  const size = { clients: 90, visits: 150, perDay: 4 };
+  const size = { clients: 96, visits: 300, perDay: 4 };
   await upload(
     call,
     sampleDiary({
