@@ -8,10 +8,21 @@ const gradient = `linear-gradient(${fixedColors.gradient.join()})`;
 
 // Android crops its icon to the middle two thirds, so `mark` has wide margins.
 const icons = [
-  { name: 'icon', size: 1024, margin: 14, style: `background:${gradient}` },
-  { name: 'mark', size: 1024, margin: 38, style: '' },
   {
-    name: 'favicon',
+    name: 'assets/icon',
+    size: 1024,
+    margin: 14,
+    style: `background:${gradient}`,
+  },
+  {
+    name: 'public/icon',
+    size: 512,
+    margin: 14,
+    style: `background:${gradient}`,
+  },
+  { name: 'assets/mark', size: 1024, margin: 38, style: '' },
+  {
+    name: 'assets/favicon',
     size: 96,
     margin: 4,
     style: `background:${gradient};border-radius:22%`,
@@ -35,7 +46,7 @@ for (const { name, size, margin, style } of icons) {
     `<body style="margin:0"><svg style="display:block;${style}" viewBox="${-margin} ${-margin} ${side} ${side}">${drawing}</svg>`,
   );
   await page.screenshot({
-    path: `client/assets/${name}.png`,
+    path: `client/${name}.png`,
     omitBackground: name !== 'icon',
   });
 }
