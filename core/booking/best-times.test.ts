@@ -8,7 +8,7 @@ import {
   visitAt,
   ZONE,
 } from '../../test/support/schedules';
-import { weekdayOf } from '../time/calendar';
+import { datesFrom, weekdayOf } from '../time/calendar';
 import { clockMinutesOf } from '../time/zone';
 import { bestTimes } from './best-times';
 import { detourOf, reasonFor } from './detour';
@@ -70,6 +70,32 @@ describe('best times', () => {
       ['14:30', '17:00'],
     ].map(([from, to]) => visitAt(from, to, along(20)));
     expect(bestTimes(wish, scheduleWith(day), now)[0].start).toBe(at('13:15'));
+  });
+
+  it('proposes the soonest days while the diary is quiet', () => {
+    const times = bestTimes(wish, scheduleWith(), now);
+    expect(times.map((time) => time.date)).toEqual(datesFrom('2027-06-14', 3));
+  });
+
+  it('gives a long trip time to fill in a busy diary, but offers a day soon too', () => {
+    const mondays = ['2027-06-14', '2027-06-21'].flatMap((date) =>
+      ['09', '10', '11', '12', '13', '14', '15', '16'].map((hour) =>
+        visitAt(`${hour}:00`, `${hour}:45`, { date }),
+      ),
+    );
+    const times = bestTimes(wish, scheduleWith(mondays), now);
+    expect(times.map((time) => time.date)).toEqual([
+      '2027-06-28',
+      '2027-06-25',
+      THURSDAY,
+    ]);
+  });
+
+  it('moves a visit to other days, at its old time where that is free', () => {
+    const moving = { ...wish, movedFrom: at('10:30') };
+    expect(
+      bestTimes(moving, scheduleWith(), now).map((time) => time.start),
+    ).toEqual(['14', '16', '17'].map((day) => at('10:30', `2027-06-${day}`)));
   });
 
   it('looks around a chosen date', () => {

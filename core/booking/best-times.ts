@@ -1,4 +1,3 @@
-import { driveMinutes } from '../places/point';
 import {
   addDays,
   datesFrom,
@@ -6,10 +5,16 @@ import {
   type LocalDate,
   MINUTE_MS,
 } from '../time/calendar';
-import { localDateOf } from '../time/zone';
-import { doubting, driveBetween } from '../travel/rule';
+import { clockMinutesOf, localDateOf } from '../time/zone';
+import { doubting } from '../travel/rule';
 import { type Day, dayOf, type Schedule } from './availability';
-import { COST, drivingCost, placingCost } from './costs';
+import {
+  COST,
+  drivingCost,
+  minutesOut,
+  type Outlook,
+  placingCost,
+} from './costs';
 import { type Preference, suitingRanges } from './preferences';
 import { rangeAt } from './ranges';
 import {
@@ -25,8 +30,8 @@ export interface Wish extends Need {
   people: readonly Preference[];
   /** Looks on both sides of this date instead of in the next two weeks. */
   around?: LocalDate | null;
-  /** The day that a visit is being moved from. */
-  notOn?: LocalDate | null;
+  /** The start of a visit that is being moved, to another day. */
+  movedFrom?: number;
 }
 
 export interface Proposal extends Pick<Opening, 'previous' | 'next'> {
@@ -39,6 +44,8 @@ const PROPOSALS = 3;
 const WEEK = 7;
 /** Time to finish the call and pack, before setting off. */
 const NOTICE_MIN = 30;
+/** The visits in two weeks that make a diary busy. */
+const BUSY_VISITS = 20;
 
 /** The dates that best times looks at. */
 export function horizonOf(today: LocalDate, around?: LocalDate | null) {
@@ -46,14 +53,23 @@ export function horizonOf(today: LocalDate, around?: LocalDate | null) {
   return datesFrom(first > today ? first : today, 2 * WEEK + 1);
 }
 
-function bestOfDay(day: Day, wish: Wish, schedule: Schedule, from: number) {
+function bestOfDay(
+  day: Day,
+  wish: Wish,
+  schedule: Schedule,
+  from: number,
+  outlook: Outlook,
+) {
   const suiting = suitingRanges(day.date, wish.people, schedule.timeZone);
   const safe = openingsOf(day, wish, doubting(schedule), from);
+  const clock = (instant: number) => clockMinutesOf(instant, schedule.timeZone);
+  const shiftMin = (start: number) =>
+    wish.movedFrom ? Math.abs(clock(start) - clock(wish.movedFrom)) : 0;
   let best: Proposal | null = null;
 
   for (const opening of openingsOf(day, wish, schedule, from)) {
     const { previous, next } = opening;
-    const driving = drivingCost(day, opening, wish.point, schedule);
+    const driving = drivingCost(day, opening, wish, schedule, outlook);
     for (const start of startsIn([opening], from)) {
       const part = rangeAt(start, suiting);
       if (!part) continue;
@@ -62,6 +78,7 @@ function bestOfDay(day: Day, wish: Wish, schedule: Schedule, from: number) {
       const cost =
         driving +
         placingCost(start, sure ?? opening, schedule.bufferMin) +
+        COST.minuteFromOldTime * shiftMin(start) +
         (overruns ? COST.pastPreferredPart : 0) +
         (sure ? 0 : COST.restingOnEstimate);
       if (!best || cost < best.cost) {
@@ -72,34 +89,39 @@ function bestOfDay(day: Day, wish: Wish, schedule: Schedule, from: number) {
   return best;
 }
 
-const opensDay = ({ previous, next }: Proposal) => !previous && !next;
+const cheapestFirst = (proposals: Proposal[]) =>
+  [...proposals].sort((a, b) => a.cost - b.cost);
 
 /** Up to three free slots on different days, the best first. */
 export function bestTimes(wish: Wish, schedule: Schedule, now: number) {
-  const today = localDateOf(now, schedule.timeZone);
-  const wayThere = driveBetween(schedule.home, wish.point, schedule);
-  const leadMin = NOTICE_MIN + (wayThere ? driveMinutes(wayThere) : 0);
-  const dateCost = (date: LocalDate) =>
-    wish.around
-      ? COST.dayFromTarget * Math.abs(daysBetween(wish.around, date))
-      : COST.dayOfWaiting * daysBetween(today, date);
+  const { timeZone } = schedule;
+  const today = localDateOf(now, timeZone);
+  const oldDate = wish.movedFrom && localDateOf(wish.movedFrom, timeZone);
+  const from =
+    now + (NOTICE_MIN + minutesOut(wish.point, schedule)) * MINUTE_MS;
+  const days = horizonOf(today, wish.around)
+    .filter((date) => date !== oldDate)
+    .map((date) => dayOf(date, schedule));
+  const visits = days.flatMap((day) => day.stays).length;
+  const demand = Math.min(1, visits / BUSY_VISITS) ** 2;
 
-  const ranked = horizonOf(today, wish.around)
-    .filter((date) => date !== wish.notOn)
-    .flatMap((date): Proposal | [] => {
-      const best = bestOfDay(
-        dayOf(date, schedule),
-        wish,
-        schedule,
-        now + leadMin * MINUTE_MS,
-      );
-      return best ? { ...best, cost: best.cost + dateCost(date) } : [];
-    })
-    .sort((a, b) => a.cost - b.cost);
+  const byDate = days.flatMap((day): Proposal | [] => {
+    const wait = daysBetween(today, day.date);
+    const filling = Math.min(1, wait / (2 * WEEK));
+    const best = bestOfDay(day, wish, schedule, from, { filling, demand });
+    const dateCost = wish.around
+      ? COST.dayFromTarget * Math.abs(daysBetween(wish.around, day.date))
+      : COST.dayOfWaiting * wait;
+    return best ? { ...best, cost: best.cost + dateCost } : [];
+  });
 
-  // Empty days are all alike, so the best day that is already begun always
-  // gets a place among them.
-  const top = ranked.slice(0, PROPOSALS);
-  const begun = ranked.find((proposal) => !opensDay(proposal));
-  return begun && !top.includes(begun) ? [...top.slice(0, -1), begun] : top;
+  // Three empty days, or three distant ones, would be no choice. So the best day
+  // already begun has a place, and so has the best of the soonest.
+  const begun = byDate.filter(({ previous, next }) => previous || next);
+  const soonest = wish.around ? [] : byDate.slice(0, PROPOSALS);
+  const picks = new Set([
+    ...[begun, soonest].flatMap((some) => cheapestFirst(some).slice(0, 1)),
+    ...cheapestFirst(byDate),
+  ]);
+  return cheapestFirst([...picks].slice(0, PROPOSALS));
 }

@@ -10,7 +10,7 @@ import { toIso } from '../time/calendar';
 import { bookingOf, newPerson, takesNewTime } from './booking';
 import { lineFor, linesAgain, mergeTerms, termsFrom } from './lines';
 import { bookingsIn, carryChange, previewOf, repeatsOf } from './repeat';
-import { thisAndFollowing } from './series';
+import { followingVisits } from './series';
 import { visitWrites } from './writes';
 
 const cutService = {
@@ -187,7 +187,7 @@ describe('this and the following', () => {
   );
 
   it("means this client's scheduled visits from here on", () => {
-    expect(thisAndFollowing(series[1], series)).toEqual([series[1], series[2]]);
+    expect(followingVisits(series[1], series)).toEqual([series[2]]);
   });
 
   it('carries a move on the wall clock, and nothing else', () => {

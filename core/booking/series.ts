@@ -18,8 +18,3 @@ export const followingVisits = (
         other.start > visit.start,
     )
     .sort((a, b) => (a.start < b.start ? -1 : 1));
-
-export const thisAndFollowing = (
-  visit: Appointment,
-  series: readonly Appointment[],
-) => [visit, ...followingVisits(visit, series)];

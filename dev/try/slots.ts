@@ -17,6 +17,7 @@ import {
   toIso,
 } from '@roundbrush/core/time/calendar';
 import { instantAt, isTimeZone } from '@roundbrush/core/time/zone';
+import moment from 'moment-timezone';
 import { z } from 'zod';
 
 const localTime = z.iso.datetime({ local: true });
@@ -105,7 +106,9 @@ function slotsOf(diary: z.output<typeof diarySchema>) {
   const openings = dates.flatMap((date) =>
     openingsOf(dayOf(date, schedule), need, schedule, instant(diary.now)),
   );
-  return quarterHoursIn(openings).map(toIso);
+  return quarterHoursIn(openings).map((start) =>
+    moment.tz(start, diary.timeZone).format('YYYY-MM-DDTHH:mmZ'),
+  );
 }
 
 export async function run(path: string) {

@@ -16,7 +16,6 @@ import {
   type LocalDate,
   mondayOf,
 } from '@roundbrush/core/time/calendar';
-import { localDateOf } from '@roundbrush/core/time/zone';
 import { driveBetween } from '@roundbrush/core/travel/rule';
 import { useMemo } from 'react';
 import { useNow } from '../use-now';
@@ -37,9 +36,8 @@ export function useBestTimes(
     const clients = clientIds
       .split(',')
       .flatMap((id) => diary.row('clients', id) ?? []);
-    const notOn = opened && localDateOf(opened.start, schedule.timeZone);
     return bestTimes(
-      { ...need, people: clients, around, notOn },
+      { ...need, people: clients, around, movedFrom: opened?.start },
       schedule,
       now,
     );
