@@ -1,4 +1,5 @@
-// Runs the real server and its commands as processes, from source.
+// Runs the real server and its commands as processes. `program` is what Node
+// is given to run: the source, unless a benchmark names the built file.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -11,13 +12,14 @@ type Env = Record<string, string | undefined>;
 
 const cli = fileURLToPath(new URL('../../server/cli.ts', import.meta.url));
 const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const fromSource = ['--import', tsx, cli];
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'roundbrush-'));
 
 /** Neither the developer's own settings nor a `.env` file reach the process. */
-function launch(args: string[], env: Env) {
+function launch(args: string[], env: Env, program: string[]) {
   const cwd = scratchFolder();
-  const child = spawn(process.execPath, ['--import', tsx, cli, ...args], {
+  const child = spawn(process.execPath, [...program, ...args], {
     cwd,
     env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -36,14 +38,18 @@ function launch(args: string[], env: Env) {
 }
 
 /** Runs a command such as `backup` to its end. */
-export async function runCommand(args: string[], env: Env) {
-  const { output, ended } = launch(args, env);
+export async function runCommand(
+  args: string[],
+  env: Env,
+  program = fromSource,
+) {
+  const { output, ended } = launch(args, env, program);
   const code = await ended;
   return { code, ...output };
 }
 
-async function serve(env: Env) {
-  const running = launch(['serve'], env);
+async function serve(env: Env, program: string[]) {
+  const running = launch(['serve'], env, program);
   const { child, output, ended } = running;
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
@@ -59,10 +65,10 @@ async function serve(env: Env) {
  * Starts `roundbrush serve` with these settings, on a free port and, unless
  * `DATA_DIR` is given, in a scratch folder. A restart keeps port and data.
  */
-export async function startServer(settings: Env = {}) {
+export async function startServer(settings: Env = {}, program = fromSource) {
   const dataDir = settings.DATA_DIR ?? scratchFolder();
   const env = { PORT: '0', ...settings, DATA_DIR: dataDir };
-  let running = await serve(env);
+  let running = await serve(env, program);
   env.PORT = new URL(running.url).port;
 
   /** Resolves to the exit code. */
@@ -72,7 +78,7 @@ export async function startServer(settings: Env = {}) {
   }
 
   async function start() {
-    running = await serve(env);
+    running = await serve(env, program);
   }
 
   return {
