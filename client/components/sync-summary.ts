@@ -16,12 +16,13 @@ interface Summary {
   tone: Tone;
   title: string;
   text: string;
+  progress?: { label: string; fraction?: number };
   /** Not worth a banner. */
   quiet?: boolean;
 }
 
 const KEPT =
-  'Your changes are safe on this phone, and will be sent by themselves.';
+  'Your changes are safe on this phone, and will be sent automatically.';
 
 /** The state of sync in words, the most pressing part first. */
 export function syncSummary(state: SyncState): Summary {
@@ -34,7 +35,7 @@ export function syncSummary(state: SyncState): Summary {
       icon: CloudAlert,
       tone: 'danger',
       title: `${count(refused, 'change needs', 'changes need')} attention`,
-      text: 'What the server did not accept is kept here until you mend or discard it.',
+      text: 'What the server did not accept is not in your diary. It stays here until you settle it.',
     };
   }
   if (problem) {
@@ -50,13 +51,11 @@ export function syncSummary(state: SyncState): Summary {
     return {
       icon: CloudOff,
       tone: 'neutral',
-      title: complete
-        ? withWaiting('Offline')
-        : 'Offline · part of your diary is still to come',
+      title: complete ? withWaiting('Offline') : 'Offline · diary incomplete',
       text:
         waiting > 0
           ? KEPT
-          : 'You can keep working. Changes are sent when the signal is back.',
+          : 'You can keep working. Sync goes on when the signal is back.',
       quiet: complete && waiting === 0,
     };
   }
@@ -66,6 +65,10 @@ export function syncSummary(state: SyncState): Summary {
       tone: 'accent',
       title: `Sending changes · ${sent} of ${sent + waiting}`,
       text: 'You can keep working meanwhile.',
+      progress: {
+        label: `${count(waiting, 'change')} to go`,
+        fraction: sent / (sent + waiting),
+      },
       quiet: sent + waiting < MANY_CHANGES && (complete || received === 0),
     };
   }
@@ -73,8 +76,9 @@ export function syncSummary(state: SyncState): Summary {
     return {
       icon: CloudDownload,
       tone: 'accent',
-      title: `Fetching your diary · ${count(received, 'record')} so far`,
+      title: 'Fetching your diary…',
       text: 'The coming weeks are here. Older visits and other clients are on their way.',
+      progress: { label: `${received.toLocaleString()} records so far` },
       quiet: received === 0,
     };
   }

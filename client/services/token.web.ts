@@ -6,7 +6,8 @@ export const tokens: TokenStore = {
     localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
   watch(listener) {
     const onStorage = ({ key }: StorageEvent) => {
-      if (key === CREDENTIALS_KEY) listener();
+      // The key is null when all storage was cleared.
+      if (key === CREDENTIALS_KEY || key === null) listener();
     };
     window.addEventListener('storage', onStorage);
     return () => window.removeEventListener('storage', onStorage);

@@ -18,3 +18,6 @@ export interface Device {
   /** Runs `task` later, and returns the way to call it off. */
   after(delayMs: number, task: () => void): () => void;
 }
+
+export const letScreenDraw = (device: Device) =>
+  new Promise<void>((resolve) => device.after(0, resolve));

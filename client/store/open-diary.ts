@@ -1,38 +1,21 @@
 import type { Api } from '@/services/api';
-import { ApiError } from '@/services/api-error';
-import { isDerived } from '@roundbrush/core/sync/record-kinds';
 import { createCache } from './cache';
 import type { Device } from './device';
 import { createDiary } from './diary/diary';
 import { View } from './diary/view';
-import { warmUp } from './diary/warm-up';
+import { startWarmUp } from './diary/warm-up';
 import { openDisk } from './disk/disk';
-import { itemsOf } from './disk/page';
-import type { Lists, Stored } from './disk/stored';
+import type { Stored } from './disk/stored';
 import type { Save } from './edits';
 import { createSave } from './save';
 import { accountSlice, type StateStore } from './state';
 import { createExchange } from './sync/exchange';
 import { createRefusals } from './sync/refusals';
+import { afterFailure, reportStored } from './sync/report';
 import { startScheduler } from './sync/scheduler';
-import { initialSyncState, syncSlice, type SyncState } from './sync/status';
+import { initialSyncState, syncSlice } from './sync/status';
 
-const { changed, counted, answered } = syncSlice.actions;
-
-function afterFailure(failure: unknown): Partial<SyncState> {
-  if (failure instanceof ApiError) {
-    // Either Sign-in is about to show, or a new password has brought a new token.
-    if (failure.status === 401) return {};
-    return {
-      online: false,
-      problem: failure.status === 0 ? null : failure.message,
-    };
-  }
-  return {
-    problem:
-      'This phone could not store what the server sent. Its storage may be full.',
-  };
-}
+const { changed, answered } = syncSlice.actions;
 
 export type OpenDiary = Awaited<ReturnType<typeof openDiary>>;
 
@@ -40,31 +23,19 @@ export type OpenDiary = Awaited<ReturnType<typeof openDiary>>;
 export async function openDiary(
   device: Device,
   api: Api,
-  { dispatch }: StateStore,
+  state: StateStore,
   userId: string,
 ) {
+  const { dispatch } = state;
   const view = new View(userId);
   const { diary, announce } = createDiary(view, userId);
   let shown = false;
-  let reportedRefusals: Lists['refused'] | undefined;
 
-  function report({ progress, lists }: Stored) {
-    const waiting = [...itemsOf(lists.queue)].filter(
-      (write) =>
-        !isDerived(write.table) && (progress.complete || !write.reoffer),
-    );
-    if (lists.refused !== reportedRefusals) {
-      const refusals = [...itemsOf((reportedRefusals = lists.refused))];
-      dispatch(changed({ refusals, refused: refusals.length }));
-    }
-    dispatch(counted(waiting.length));
-    dispatch(changed({ complete: progress.complete }));
+  function report(stored: Stored) {
+    reportStored(state, stored);
     const next = diary.profile() ? 'ready' : 'setup';
-    dispatch(
-      accountSlice.actions.changed({
-        stage: progress.usable ? next : 'first-sync',
-      }),
-    );
+    const stage = stored.progress.usable ? next : 'first-sync';
+    dispatch(accountSlice.actions.changed({ stage }));
   }
 
   const disk = await openDisk(device.storage, userId, (stored, local) => {
@@ -72,12 +43,15 @@ export async function openDiary(
     if (shown) report(stored);
   });
 
+  const warmUp = startWarmUp(view, device);
+
   dispatch(changed(initialSyncState));
   const { round, lastReading } = createExchange({
     device,
     api,
     disk,
     view,
+    parse: warmUp.parse,
     onReceived: (rows) => shown && dispatch(answered(rows)),
   });
   const scheduler = startScheduler({
@@ -103,7 +77,7 @@ export async function openDiary(
 
   const stoppers = [
     scheduler.stop,
-    warmUp(view, device.after),
+    warmUp.stop,
     device.watchConnection((connected) => {
       if (!connected) dispatch(changed({ online: false }));
     }),
@@ -116,7 +90,7 @@ export async function openDiary(
     diary,
     save,
     cache: createCache(disk),
-    refusals: createRefusals(disk, saveWith),
+    refusals: createRefusals(saveWith),
     syncNow: scheduler.syncNow,
     /** Moves the app on to this diary's screens. */
     show() {

@@ -1,7 +1,7 @@
 import type { ClockReading } from '@roundbrush/core/sync/edit-time';
 import { isDerived } from '@roundbrush/core/sync/record-kinds';
 import { toIso } from '@roundbrush/core/time/calendar';
-import type { Device } from './device';
+import { type Device, letScreenDraw } from './device';
 import type { View } from './diary/view';
 import type { Disk } from './disk/disk';
 import { appended } from './disk/page';
@@ -48,9 +48,8 @@ export function createSave({
     const clock = lastReading() ?? undefined;
     const writes: QueuedWrite[] = [];
     for (const [index, edit] of edits.entries()) {
-      if (index > 0 && index % EDITS_AT_A_TIME === 0) {
-        await new Promise<void>((resolve) => device.after(0, resolve));
-      }
+      if (index > 0 && index % EDITS_AT_A_TIME === 0)
+        await letScreenDraw(device);
       const id = edit.table === 'business-profiles' ? userId : edit.id;
       const write = planWrite(
         draft,

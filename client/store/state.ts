@@ -37,6 +37,9 @@ export const accountSlice = createSlice({
 export const createState = () =>
   configureStore({
     reducer: { account: accountSlice.reducer, sync: syncSlice.reducer },
+    // These checks would walk every refused write at each step of a sync.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }),
   });
 
 export type StateStore = ReturnType<typeof createState>;

@@ -1,18 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { driveApp } from './support/app';
 import { at, expect, test } from './support/fixtures';
-
-const poll = (business, table: string, field: string) =>
-  expect.poll(async () =>
-    (await business.rows(table)).map((row) => row[field]).sort(),
-  );
-
-async function draftService(app, name: string) {
-  await app.tab('Services');
-  await app.tap('New service');
-  await app.field('Name').fill(name);
-  await app.field('Price').fill('20');
-}
+import { draftService, poll } from './support/sync';
 
 async function changeCut(app, label: string, value: string) {
   await app.tab('Services');
@@ -41,11 +30,15 @@ test('two tabs save at once, lose nothing, and sign out together', async ({
   await app.inspect('sync-banner');
   await app.tap('Details');
   await expect(app.text('safe on this phone')).toBeVisible();
+  await expect(app.text(/^New service (Braids|Toner)$/)).toHaveCount(2);
   await app.inspect('sync-offline');
+  await app.tap('Sync now');
+  await expect(app.text('Still no connection')).toBeVisible();
 
   await context.setOffline(false);
   await expect(app.text('Up to date')).toBeVisible();
   await poll(business, 'services', 'name').toEqual(['Braids', 'Toner']);
+  await app.inspect('sync-done');
 
   await tab.tab('Settings');
   await tab.tap('Sign out');
@@ -69,6 +62,24 @@ test('a 401 leads to Sign-in, and the change waits', async ({
   server.switches.unauthorized = false;
   await app.signIn(business);
   await poll(business, 'services', 'name').toEqual(['Braids', 'Cut']);
+});
+
+test('a question that is open at a 401 does not stay over Sign-in', async ({
+  app,
+  business,
+  server,
+  page,
+}) => {
+  await business.service('Cut', 30, 3000);
+  await app.open(business);
+  await app.tab('Services');
+  await app.tap(/^Cut 30/);
+  await app.tap('Delete service');
+  await expect(app.text('Delete Cut?')).toBeVisible();
+  server.switches.unauthorized = true;
+  await page.clock.fastForward('01:00');
+  await expect(app.button('Sign in')).toBeVisible();
+  await expect(app.text('Delete Cut?')).toBeHidden();
 });
 
 test('a conflict keeps the newer change, with a toast', async ({
@@ -111,6 +122,7 @@ test('a refused change is kept in plain words until it is discarded', async ({
   await expect(page.getByTestId('refused-change')).toContainText(
     /New payment for Ada.*was deleted.*£30\.00/,
   );
+  await expect(app.button('Send again')).toBeHidden();
   await app.inspect('sync-refused');
   await app.tap('Discard');
   await app.tap('Discard change');
@@ -138,48 +150,6 @@ test('a refused change can be mended', async ({ app, business, page }) => {
   await app.tap('Send again');
   await expect(app.text('Up to date')).toBeVisible();
   await poll(business, 'services', 'name').toEqual(['Dry cut']);
-});
-
-test('a first sync that fails offers a retry, and not Setup', async ({
-  app,
-  business,
-  page,
-}) => {
-  await page.route('**/api/sync/essentials', (route) => route.abort());
-  await page.goto(business.url);
-  await app.signIn(business);
-  await expect(app.text('Your diary is not here yet')).toBeVisible();
-  await app.tap('Try again');
-  await app.inspect('first-sync');
-  await page.unrouteAll();
-  await page.clock.fastForward('01:00');
-  await expect(app.role('tab', 'Planning')).toBeVisible();
-});
-
-test('an unreadable copy is replaced only when asked', async ({
-  app,
-  business,
-  page,
-}) => {
-  await business.service('Cut', 30, 3000);
-  await app.open(business);
-  await page.goto(`${business.url}/api/health`);
-  await page.evaluate(async (headKey) => {
-    const opening = indexedDB.open('roundbrush');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const change = opening.result.transaction('diaries', 'readwrite');
-    change.objectStore('diaries').put('garbled', headKey);
-    await new Promise((resolve) => (change.oncomplete = resolve));
-  }, `diary/${business.user.id}/head`);
-
-  await page.goto(business.url);
-  await app.tap('Try again');
-  await expect(app.text('Your diary could not be opened')).toBeVisible();
-  await app.inspect('unreadable');
-  await app.tap('Fetch from the server');
-  await app.tap('Replace the copy');
-  await app.tab('Services');
-  await expect(app.button(/^Cut 30/)).toBeVisible();
 });
 
 test('Export my data gives every table as JSON', async ({

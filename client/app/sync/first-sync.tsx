@@ -25,7 +25,7 @@ export function FirstSync() {
       title="Your diary is not here yet"
       text={
         problem ??
-        'This phone needs a connection once to fetch it. It keeps trying by itself.'
+        'This phone needs a connection once to fetch it. It will keep trying.'
       }
     >
       <Button label="Try again" onPress={syncNow} />

@@ -5,27 +5,26 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { confirm } from '@/hooks/feedback';
-import {
-  recordOf,
-  type Refusal,
-  useRefusalActions,
-} from '@/hooks/sync/use-sync-actions';
+import { type Refusal, useRefusalActions } from '@/hooks/sync/use-sync-actions';
 import { useFormat } from '@/hooks/use-format';
+import { useRow } from '@/hooks/use-records';
 import { MendSheet } from './mend-sheet';
-import { writtenFields } from './written-fields';
-
-function titleOf({ write }: Refusal) {
-  const record = recordOf(write);
-  if (write.kind === 'delete')
-    return `${write.mergeInto ? 'Merging' : 'Deleting'} the ${record}`;
-  return write.previous ? `Change to the ${record}` : `New ${record}`;
-}
+import { styles } from './refusal-card-styles';
+import { titleOf, writtenFields } from './written-fields';
 
 export function RefusalCard({ refusal }: { refusal: Refusal }) {
   const { discard, resend } = useRefusalActions();
   const [mending, setMending] = useState(false);
-  const fields = writtenFields(refusal.write, useFormat());
+  const { write } = refusal;
+  const fields = writtenFields(write, useFormat());
   const mendable = fields.filter((field) => field.mendable);
+  const wayOn =
+    mendable.length > 0
+      ? { label: 'Mend', onPress: () => setMending(true) }
+      : { label: 'Send again', onPress: () => resend(refusal) };
+  const { clientId } = write.kind === 'put' ? write.fields : {};
+  const client = useRow('clients', clientId as string | undefined);
+  const clientGone = clientId !== undefined && !client;
 
   async function askToDiscard() {
     const agreed = await confirm({
@@ -39,14 +38,18 @@ export function RefusalCard({ refusal }: { refusal: Refusal }) {
 
   return (
     <Card testID="refused-change">
-      <Text variant="heading">{titleOf(refusal)}</Text>
+      <Text variant="heading">{titleOf(write)}</Text>
       <Callout tone="warning" text={refusal.error.message} />
-      {fields.map(({ name, label, text }) => (
-        <Column key={name}>
-          <Text variant="caption">{label}</Text>
-          <Text color={text ? 'text' : 'muted'}>{text || 'Emptied'}</Text>
-        </Column>
-      ))}
+      {fields.length > 0 && (
+        <Row wrap top gap={12} style={styles.fields}>
+          {fields.map(({ name, label, text }) => (
+            <Column key={name} style={styles.field}>
+              <Text variant="caption">{label}</Text>
+              <Text color={text ? 'text' : 'muted'}>{text || 'Emptied'}</Text>
+            </Column>
+          ))}
+        </Row>
+      )}
       <Row>
         <Button
           grow
@@ -56,16 +59,7 @@ export function RefusalCard({ refusal }: { refusal: Refusal }) {
           label="Discard"
           onPress={askToDiscard}
         />
-        {mendable.length > 0 ? (
-          <Button grow small label="Mend" onPress={() => setMending(true)} />
-        ) : (
-          <Button
-            grow
-            small
-            label="Send again"
-            onPress={() => resend(refusal)}
-          />
-        )}
+        {!clientGone && <Button grow small {...wayOn} />}
       </Row>
       {mending && (
         <MendSheet

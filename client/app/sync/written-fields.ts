@@ -1,5 +1,21 @@
-import type { Write } from '@roundbrush/core/api/sync';
+import type {
+  PaymentMethod,
+  VisitStatus,
+} from '@roundbrush/core/records/types';
 import { duration, type Format } from '@roundbrush/core/text/format';
+import { statusLabels } from '@roundbrush/core/visits/status';
+import { type QueuedWrite, recordOf } from '@/hooks/sync/use-sync-actions';
+import { methods } from '../payments/methods';
+
+export function titleOf(write: QueuedWrite) {
+  const record = recordOf(write);
+  if (write.kind === 'delete')
+    return `${write.mergeInto ? 'Merged' : 'Deleted'} ${record}`;
+  return `${write.previous ? 'Changed' : 'New'} ${record}`;
+}
+
+export const dayAndTime = (at: string | number, format: Format) =>
+  `${format.day(format.dateOf(at))}, ${format.time(at)}`;
 
 /** The fields that are typed as text, and so can be mended in place. */
 const textLabels: Record<string, string> = {
@@ -23,9 +39,7 @@ type Wording = [label: string, show: (value: never) => string];
 function wordings(format: Format): Record<string, Wording> {
   // Working hours hold clock times where visits hold instants.
   const moment = (at: string) =>
-    at.includes('T')
-      ? `${format.day(format.dateOf(at))}, ${format.time(at)}`
-      : at;
+    at.includes('T') ? dayAndTime(at, format) : at;
   const each = (key: string) => (items: Record<string, string>[]) =>
     items.map((item) => item[key]).join(', ');
   return {
@@ -39,8 +53,8 @@ function wordings(format: Format): Record<string, Wording> {
     tags: ['Tags', (tags: string[]) => tags.join(', ')],
     address: ['Address', String],
     baseAddress: ['Home base', String],
-    status: ['Status', (status: string) => status.replace('_', '-')],
-    method: ['Method', String],
+    status: ['Status', (status: VisitStatus) => statusLabels[status]],
+    method: ['Method', (method: PaymentMethod) => methods[method].label],
     totalCents: ['Total', format.money],
     priceCents: ['Price', format.money],
     amountCents: ['Amount', format.money],
@@ -61,7 +75,10 @@ export interface WrittenField {
 }
 
 /** What the hairdresser entered in a write, without ids and coordinates. */
-export function writtenFields(write: Write, format: Format): WrittenField[] {
+export function writtenFields(
+  write: QueuedWrite,
+  format: Format,
+): WrittenField[] {
   if (write.kind === 'delete') return [];
   const known = wordings(format);
   return Object.entries(write.fields).flatMap(([name, value]) => {

@@ -1,10 +1,20 @@
+import { showNotice } from '../feedback';
 import { useOpenDiary, useStore } from '../use-store';
 
-export type { Refusal } from '@/store/disk/stored';
+export type { QueuedWrite, Refusal } from '@/store/disk/stored';
 export { recordOf } from '@/store/sync/record-name';
 
-/** Resolves when the try has ended, well or not. */
-export const useSyncNow = () => useOpenDiary().syncNow;
+/** For a button: a try that fails changes nothing on screen, so it says so. */
+export function useSyncNow() {
+  const { state } = useStore();
+  const { syncNow } = useOpenDiary();
+  return async () => {
+    await syncNow();
+    const { online, problem } = state.getState().sync;
+    if (problem) showNotice({ text: 'Still cannot sync' });
+    else if (!online) showNotice({ text: 'Still no connection to the server' });
+  };
+}
 
 export const useRefusalActions = () => useOpenDiary().refusals;
 

@@ -1,34 +1,52 @@
-import { references, tableNames } from '@roundbrush/core/records/tables';
-import type { Device } from '../device';
+import {
+  references,
+  type TableName,
+  tableNames,
+} from '@roundbrush/core/records/tables';
+import { isDerived } from '@roundbrush/core/sync/record-kinds';
+import { type Device, letScreenDraw } from '../device';
 import type { View } from './view';
 
 /** Lets the first screen paint undisturbed. */
-const START_DELAY_MS = 500;
-const PAGES_AT_A_TIME = 3;
+const START_DELAY_MS = 300;
+/** Half a frame. */
+const SLICE_MS = 8;
 
-function* steps({ server }: View) {
-  for (const { table, field } of references) {
-    yield server[table].rows.index(field);
-  }
-  yield server.appointments.rows.index('stopId');
-  yield server.appointments.rows.index('seriesId');
-  yield server.appointments.rows.index('serviceId');
-  for (const table of tableNames) {
-    while (server[table].readNext()) yield;
-  }
-}
+// Screens ask for legs only by the day, so the rest of them can come last.
+const byUrgency = [
+  ...tableNames.filter((table) => !isDerived(table)),
+  ...tableNames.filter(isDerived),
+];
 
-/**
- * Parses and indexes the rest of the diary a few pages at a time, so that no
- * later screen has to wait for it. Returns the way to stop.
- */
-export function warmUp(view: View, after: Device['after']) {
-  const work = steps(view);
-  let cancel = after(START_DELAY_MS, function slice() {
-    for (let step = 0; step < PAGES_AT_A_TIME; step++) {
-      if (work.next().done) return;
+/** Parses the rest of the diary in short slices, so that no tap has to wait for it. */
+export function startWarmUp({ server }: View, device: Device) {
+  let stopped = false;
+
+  // Begun on empty tables, an index grows with each page that is parsed.
+  for (const { table, field } of references) server[table].rows.index(field);
+  for (const name of ['startDay', 'stopId', 'seriesId', 'serviceId'] as const)
+    server.appointments.rows.index(name);
+  server['travel-legs'].rows.index('date');
+
+  async function parse(tables: readonly TableName[]) {
+    let sliceStart = device.now();
+    for (const table of tables) {
+      while (!stopped && server[table].readNext()) {
+        if (device.now() - sliceStart < SLICE_MS) continue;
+        await letScreenDraw(device);
+        sliceStart = device.now();
+      }
     }
-    cancel = after(0, slice);
-  });
-  return () => cancel();
+  }
+
+  const cancel = device.after(START_DELAY_MS, () => void parse(byUrgency));
+
+  return {
+    /** Brings these tables forward. Resolves once they are parsed whole. */
+    parse,
+    stop() {
+      stopped = true;
+      cancel();
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import type { Api } from '@/services/api';
 import type { Changes, Write } from '@roundbrush/core/api/sync';
+import { type TableName, tableNames } from '@roundbrush/core/records/tables';
 import { firstBatch } from '@roundbrush/core/sync/batch';
 import {
   type ClockReading,
@@ -31,6 +32,7 @@ interface Parts {
   api: Api;
   disk: Disk;
   view: View;
+  parse(tables: TableName[]): Promise<void>;
   onReceived(rows: number): void;
 }
 
@@ -49,7 +51,14 @@ function* outgoing(
 }
 
 /** The conversation with the server, one round at a time. */
-export function createExchange({ device, api, disk, view, onReceived }: Parts) {
+export function createExchange({
+  device,
+  api,
+  disk,
+  view,
+  parse,
+  onReceived,
+}: Parts) {
   let reading: ClockReading | null = null;
   let unstoredNotice: string | null = null;
 
@@ -143,17 +152,19 @@ export function createExchange({ device, api, disk, view, onReceived }: Parts) {
       reply = await ask(reply.cursor, []);
     }
     const last = reply;
+    if (!last.restored) pages.push(last.changes);
+    // Only a whole table can tell that a row is new to it.
+    await parse(
+      tableNames.filter((table) => pages.some((page) => page[table])),
+    );
     const current = await commitFrom(cursor, (stored) =>
       last.restored
         ? afterRestore(view, stored, device)
-        : withProgress(
-            absorb(view, stored, results, [...pages, last.changes]),
-            {
-              cursor: last.cursor,
-              complete: complete || !last.more,
-              clock: last.cursor === cursor ? readingToKeep(stored) : reading,
-            },
-          ),
+        : withProgress(absorb(view, stored, results, pages), {
+            cursor: last.cursor,
+            complete: complete || !last.more,
+            clock: last.cursor === cursor ? readingToKeep(stored) : reading,
+          }),
     );
     unstoredNotice = null;
     return (

@@ -1,5 +1,4 @@
 import { tableFields } from '@roundbrush/core/records/tables';
-import type { Disk } from '../disk/disk';
 import { revised } from '../disk/page';
 import { type Refusal, type Stored, withLists } from '../disk/stored';
 import type { Edit } from '../edits';
@@ -29,10 +28,7 @@ function editOf({ write }: Refusal, mended: Record<string, string>): Edit {
 }
 
 /** The writes that the server would not take, and the two ways to settle one. */
-export const createRefusals = (
-  disk: Disk,
-  save: ReturnType<typeof createSave>,
-) => ({
+export const createRefusals = (save: ReturnType<typeof createSave>) => ({
   discard: (refusal: Refusal) => save([], without(refusal)),
   /** Saves it anew, with `mended` in place of the fields at fault. */
   resend: (refusal: Refusal, mended: Record<string, string> = {}) =>

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Refusal } from '../disk/stored';
+import type { QueuedWrite, Refusal } from '../disk/stored';
 
 export interface SyncState {
   /** The phone has a connection, and the server answered the last try. */
@@ -9,6 +9,8 @@ export interface SyncState {
   complete: boolean;
   /** How many changes are still to be sent. */
   waiting: number;
+  /** The first few of them. */
+  nextWrites: QueuedWrite[];
   /** How many were sent since the queue was last empty. */
   sent: number;
   /** How many rows a pull of several pages has brought so far. */
@@ -27,6 +29,7 @@ export const initialSyncState: SyncState = {
   syncing: false,
   complete: false,
   waiting: 0,
+  nextWrites: [],
   sent: 0,
   received: 0,
   refused: 0,
