@@ -90,7 +90,11 @@ test.each([
   'Brindle',
   '27 Weir Road, Brindle',
   '27 Old Weir Lane, Brindle',
-  '27 Weir Lane, Hamburg',
+  '27 Weir Lane Close',
+  '99 Weir Lane, Hamburg',
+  '27 Wier Lane, Hamburg',
+  '27 ZZ1 8NG',
+  '9 Marmalade Lane, Upcott, Farthing',
   '27 Marmalade Lane, Brindle',
   '34 116th Street',
   `"; DROP TABLE houses; -- * % \\`,
@@ -105,6 +109,10 @@ test.each([
   ['100 5th Avenue', [/West/, /East/]],
   ['Poststraße 3', [/Alte Poststraße 3/]],
   ['27 Weir Lane, AB9 9XY', [/27 Weir Lane/]],
+  ['27 Weir Lane, Chorley', [/27 Weir Lane, Brindle/]],
+  ['100 W 5th Ave NY 00427', [/100 West 5th Avenue/]],
+  ['50 zz24qa', [/50 Mill Road, Dunmere/]],
+  ['ZZ2 4QA, 50', [/50 Mill Road, Dunmere/]],
 ])('%j is offered as a choice, nearest first', async (typed, offered) => {
   const { match, candidates } = await geocode(typed, nearDunmere);
   expect(match).toBeNull();
@@ -143,6 +151,7 @@ test.each([
   ['12 mill road bri', [/Brindle/]],
   ['mühlb 17', [/^Mühlbachstraße 17/]],
   ['rue de l eg', [/^Rue de l'Église/]],
+  ['zz2 4qa', [/^Mill Road, Dunmere/]],
   ['2', []],
 ])('%j is completed, nearest first', async (typed, offered) => {
   expect(labels(await suggest(typed, nearDunmere))).toEqual(

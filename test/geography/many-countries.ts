@@ -66,6 +66,9 @@ export function drawManyCountries() {
     }
   }
 
+  // A mapper's slip, which must not catch everyone who makes the same one.
+  map.node([700, 15], { 'addr:housenumber': '61', 'addr:street': 'Wier Lane' });
+
   // A village where nothing is tagged with its town.
   const north = 30_000;
   map.node([0, north], { place: 'village', name: 'Farthing' });

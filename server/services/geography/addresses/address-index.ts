@@ -1,5 +1,6 @@
 import type { Point } from '@roundbrush/core/places/point';
 import type { Addresses } from '../geography';
+import { readingsByPostcode } from './by-postcode';
 import { doubt, EQUAL_WITHIN } from './doubt';
 import { type Lookup, openIndexFile } from './index-file';
 import { postcodeKey } from './locality';
@@ -70,9 +71,11 @@ export function openAddressIndex(
   /** Undoing typos is most of the work, and is skipped when none could win. */
   function readings(query: Query, near: Point) {
     const asTyped = read(query, near, false);
-    return leastDoubt(asTyped) + EQUAL_WITHIN < doubt.typo
-      ? asTyped
-      : read(query, near, true);
+    if (leastDoubt(asTyped) + EQUAL_WITHIN < doubt.typo) return asTyped;
+    return [
+      ...read(query, near, true),
+      ...readingsByPostcode(query, file.streetsWithPostcode),
+    ];
   }
 
   return {

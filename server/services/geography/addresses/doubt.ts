@@ -25,10 +25,16 @@ export const doubt = {
   townTypo: 8,
   typo: 10,
   wrongPostcode: 10,
-  /** A county, a house's name, or the wrong town. */
+  /** A county, or a house's name. */
   unknownWords: 10,
+  /** No such number, under a name that may be a mapper's slip for another. */
+  strayName: 12,
+  /** A postcode in place of the street's name. */
+  postcodeOnly: 15,
   /** "Via Garibaldi" for "Via Giuseppe Garibaldi". */
   wordLeftOut: 15,
+  /** A town that the map does not know here: a postal town, or the wrong one. */
+  otherTown: 20,
 } as const;
 
 /** Readings this close to the best one are offered beside it as a choice. */

@@ -18,6 +18,9 @@ export const indexSchema = `
     streetId INTEGER, key TEXT, postcode TEXT, number TEXT, lat REAL, lng REAL,
     PRIMARY KEY (streetId, key, postcode)
   ) WITHOUT ROWID;
+  CREATE TABLE postcodes (
+    key TEXT, streetId INTEGER, PRIMARY KEY (key, streetId)
+  ) WITHOUT ROWID;
   CREATE TABLE localityWords (word TEXT PRIMARY KEY) WITHOUT ROWID;
   -- The commonest letters of its names, from which typos are undone.
   CREATE TABLE alphabet (letters TEXT);
@@ -25,6 +28,8 @@ export const indexSchema = `
 
 /** What `streets.details` holds, as JSON. */
 export type StreetDetails = Omit<Street, 'houses' | 'neighbour' | keyof Point>;
+
+type StreetRow = Point & { id: number; details: string };
 
 /** The terms that one stretch of a query may stand for. */
 export interface Lookup {
@@ -35,6 +40,8 @@ export interface Lookup {
 // Enough for any real address. They bound the work on a large map.
 const MOST_NAMES = 80;
 const MOST_STREETS_OF_A_NAME = 12;
+/** A postcode with more streets than this names a district. */
+const MOST_STREETS_OF_A_POSTCODE = 4;
 
 const squaredDistance = `
   (lat - :lat) * (lat - :lat) + (lng - :lng) * (lng - :lng) * :lngScale`;
@@ -69,12 +76,16 @@ export function openIndexFile(path: string) {
     )
     SELECT id, name FROM ranked CROSS JOIN names ON id = nameId`);
 
-  const streets = db.prepare<object, Point & { id: number; details: string }>(`
+  const streets = db.prepare<object, StreetRow>(`
     SELECT id, lat, lng, details FROM streets WHERE nameId = :nameId
     ORDER BY (
       SELECT count(*) FROM json_each(:locality) WHERE instr(locality, value)
     ) DESC, ${squaredDistance}
     LIMIT ${MOST_STREETS_OF_A_NAME}`);
+
+  const withPostcode = db.prepare<[string], StreetRow>(`
+    SELECT id, lat, lng, details FROM postcodes JOIN streets ON id = streetId
+    WHERE key = ? LIMIT ${MOST_STREETS_OF_A_POSTCODE + 1}`);
 
   const houses = db.prepare<[number, string], House>(
     `SELECT ${houseColumns} FROM houses WHERE streetId = ? AND key = ?`,
@@ -94,6 +105,13 @@ export function openIndexFile(path: string) {
     )
     .pluck();
 
+  const toStreet = ({ id, details, ...point }: StreetRow): Street => ({
+    ...(JSON.parse(details) as StreetDetails),
+    ...point,
+    houses: (key) => houses.all(id, key),
+    neighbour: (number) => neighbour.get({ id, number }),
+  });
+
   return {
     alphabet: db
       .prepare<[], string>('SELECT letters FROM alphabet')
@@ -112,12 +130,13 @@ export function openIndexFile(path: string) {
     streets: (nameId: number, locality: string[], near: Point) =>
       streets
         .all({ nameId, locality: JSON.stringify(locality), ...from(near) })
-        .map(({ id, details, ...point }): Street => ({
-          ...(JSON.parse(details) as StreetDetails),
-          ...point,
-          houses: (key) => houses.all(id, key),
-          neighbour: (number) => neighbour.get({ id, number }),
-        })),
+        .map(toStreet),
+
+    /** The streets of a postcode, if they are few enough to choose from. */
+    streetsWithPostcode(key: string) {
+      const rows = withPostcode.all(key);
+      return rows.length > MOST_STREETS_OF_A_POSTCODE ? [] : rows.map(toStreet);
+    },
 
     /** Those of `words` that belong to a town or a postcode of this map. */
     localityWords: (words: string[]) =>

@@ -50,6 +50,7 @@ function streetOf({ geometry, properties }: z.output<typeof feature>) {
     postcodes: postcode ? [postcode] : [],
     nearby: [locality, district].filter((place) => place !== undefined),
     numbered: true,
+    stray: false,
     houses: (key) =>
       listedNumbers(housenumber ?? '')
         .filter((number) => numberKey(number) === key)

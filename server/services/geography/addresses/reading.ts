@@ -13,8 +13,8 @@ import {
 import type { Query, Token } from './query';
 import type { House, Street } from './street';
 import type { NameReading } from './street-name';
-import { numberWords, particles } from './vocabulary';
-import { hasDigit, shortForm } from './words';
+import { numberWords, particles, streetKinds } from './vocabulary';
+import { hasDigit, isCommon, shortForm } from './words';
 
 /** One way to read the whole of a query as a place on one street. */
 export interface Reading {
@@ -26,6 +26,13 @@ export interface Reading {
   doubt: number;
   /** Whether it may be taken without asking, if it has no equal. */
   sure: boolean;
+}
+
+function missingNumberDoubt(typed: TypedNumber, street: Street) {
+  if (street.stray) return doubt.strayName;
+  // In "58 W Hastings St", the "W" more likely belongs to another street's name.
+  const unlikely = street.numbered || typed.tokens.length > 1;
+  return unlikely ? doubt.unknownNumber : doubt.unnumberedStreet;
 }
 
 function readNumber(query: Query, name: NameReading, street: Street) {
@@ -60,10 +67,7 @@ function readNumber(query: Query, name: NameReading, street: Street) {
       return { typed, houses, doubt: whole ? 0 : doubt.flatInNumber };
     }
     if (isPostcode(typed)) continue;
-    // In "58 W Hastings St", the "W" more likely belongs to another street's name.
-    const unlikely = street.numbered || typed.tokens.length > 1;
-    const missing = unlikely ? 'unknownNumber' : 'unnumberedStreet';
-    return { typed, houses: [], doubt: doubt[missing] };
+    return { typed, houses: [], doubt: missingNumberDoubt(typed, street) };
   }
   return { typed: null, houses: [], doubt: doubt.noNumber };
 }
@@ -102,25 +106,32 @@ function readRest(
   take([...flat]);
 
   const foreign = rest.filter((token) => isForeign(token, street));
+  const next = tokens[name.end];
   // "Old Weir Lane" and "Weir Road" are other streets than "Weir Lane".
-  const nameGoesOn = [tokens[name.start - 1], tokens[name.end]].some(
+  const [runsOnBefore, runsOnAfter] = [tokens[name.start - 1], next].map(
     (token) =>
       token?.part === tokens[name.start]!.part &&
       rest.includes(token) &&
       (foreign.includes(token) || shortForm(token.word) !== token.word),
   );
-  if (nameGoesOn) return null;
+  // But "Weir Lane Chorley" may only lack its comma.
+  const whole = streetKinds.has(name.words.at(-1)!);
+  if (runsOnBefore || (runsOnAfter && (!whole || isCommon(next!.word)))) {
+    return null;
+  }
 
   const confirmed = Boolean(town ?? postcode);
   // With no town of ours, a strange word after the street is another town.
   // Before the street, it is more often a house's or a person's name.
-  if (!confirmed && foreign.some((token) => !head.includes(token))) return null;
+  const otherTown =
+    runsOnAfter || (!confirmed && foreign.some((t) => !head.includes(t)));
 
   const otherPostcode =
     !postcode && rest.some(({ word }) => looksLikePostcode(word));
   const wrongPostcode = otherPostcode && street.postcodes.length > 0;
   let total = town?.doubt ?? 0;
   if (foreign.length > 0) total += doubt.unknownWords;
+  if (otherTown) total += doubt.otherTown;
   if (rest.some((token) => isAtCursor(token, query))) total += doubt.cutShort;
   if (wrongPostcode) total += doubt.wrongPostcode;
   else if (otherPostcode) total += doubt.uncheckedPostcode;
@@ -128,7 +139,9 @@ function readRest(
     doubt: total,
     postcode: postcode?.key,
     foreign: foreign.length > 0,
-    sure: confirmed || (foreign.length === 0 && !wrongPostcode),
+    spareNumber: rest.some(({ word }) => /^\d{1,3}\D?$/.test(word)),
+    otherTown,
+    sure: !otherTown && (confirmed || (foreign.length === 0 && !wrongPostcode)),
   };
 }
 
@@ -139,10 +152,14 @@ export function readingsOf(
 ): Reading[] {
   const number = readNumber(query, name, street);
   const rest = readRest(query, name, number.typed?.tokens ?? [], street);
-  if (!rest) return [];
+  if (!rest || (rest.otherTown && name.doubt > doubt.rewording)) return [];
   const sure = rest.sure && name.doubt + number.doubt <= SURE_UP_TO;
-  // A loose likeness among strange words is chance.
-  const loose = !sure || name.doubt > doubt.rewording;
+  // A loose likeness among strange words is chance. So is a likeness to a part
+  // of the address that the house number does not stand beside.
+  const loose =
+    !sure ||
+    name.doubt > doubt.rewording ||
+    (rest.spareNumber && !number.typed);
   if (rest.foreign && loose && number.houses.length === 0) return [];
   const total = name.doubt + number.doubt + rest.doubt;
 

@@ -20,6 +20,8 @@ export interface Street extends Point {
   nearby: string[];
   /** Whether the map has enough of its houses for a missing one to count. */
   numbered: boolean;
+  /** Whether only a house or two bear its name, and no road. */
+  stray: boolean;
   /** The houses with this `numberKey`. */
   houses(key: string): House[];
   /** The house whose number is closest, on the same side if there is one. */

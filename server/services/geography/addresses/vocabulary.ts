@@ -27,7 +27,7 @@ const streetKindEntries = entries(`
 `);
 
 const qualifierEntries = entries(`
-  north:n,nth south:s,sth east:e west:w northeast:ne northwest:nw southeast:se
+  north:n,nth south:s,sth,so east:e west:w northeast:ne northwest:nw southeast:se
   southwest:sw upper:upr lower:lwr great:gt little:lt new old mount:mt fort:ft
   saint:st sainte:ste sankt:st,skt sint:st sant:st san:s sao:s santa:sta,s
   santo:sto,s bad
@@ -37,7 +37,7 @@ const otherEntries = entries(`
   doctor:dr doktor:dr docteur:dr doutor:dr dokter:dr professor:prof dom:d
   professeur:prof,pr general:gen,gal generaal:gen marechal:mal president:pdt,pres
   burgermeister:bgm burgemeester:burg pfarrer:pfr faubourg:fbg,fg junior:jr
-  heights:hts park:pk hill:hl green:grn von:v van:v
+  heights:hts park:pk hill:hl green:grn garden:gdn von:v van:v
   first:1 second:2 third:3 fourth:4 fifth:5 sixth:6 seventh:7 eighth:8 ninth:9
   tenth:10 eleventh:11 twelfth:12
 `);
@@ -69,7 +69,7 @@ export const particles = words(`
 
 /** Stands before the number of a flat, a door or a stair. */
 export const flatWords = words(`
-  flat apartment apt unit suite ste room rm building bldg block door
+  flat apartment apt unit suite ste room rm building bldg block door buzzer
   wohnung whg wg top tur tuer stiege stg haus aufgang appartement appt app
   batiment bat escalier esc porte boite bte bus piso puerta pta escalera
   apartamento apto ap bloco interno int scala lgh lok mieszkanie кв квартира

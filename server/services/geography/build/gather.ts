@@ -14,6 +14,8 @@ export interface Sighting extends Point {
   town: string | null;
   district: string | null;
   country: string | null;
+  /** 1 if the name is the road's own, and 0 if an address gives it. */
+  own: number;
 }
 
 // Other ways, such as motorways and trails, count only where a house names them.
@@ -46,7 +48,8 @@ const schema = `
   CREATE TABLE ways (id INTEGER PRIMARY KEY, a, b, c, d);
   CREATE TABLE sightings (
     element TEXT, nameKey TEXT, name TEXT, number TEXT, postcode TEXT,
-    town TEXT, district TEXT, country TEXT, business INTEGER, lat REAL, lng REAL
+    town TEXT, district TEXT, country TEXT, own INTEGER, business INTEGER,
+    lat REAL, lng REAL
   );
   CREATE INDEX streetless ON sightings (element) WHERE name IS NULL;
 `;
@@ -62,7 +65,7 @@ export function openGatherer(path: string) {
   const addWay = db.prepare('INSERT OR REPLACE INTO ways VALUES (?,?,?,?,?)');
   const addSighting = db.prepare(`INSERT INTO sightings VALUES (
     :element, :nameKey, :name, :number, :postcode, :town, :district, :country,
-    :business, :lat, :lng)`);
+    :own, :business, :lat, :lng)`);
   const nameHouse = db.prepare(`
     UPDATE sightings SET name = :name, nameKey = :nameKey
     WHERE element = :element AND name IS NULL`);
@@ -134,6 +137,7 @@ export function openGatherer(path: string) {
       town: firstOf(valueOf(tags, 'addr:city', 'addr:town', 'addr:village')),
       district: valueOf(tags, 'addr:suburb', 'addr:hamlet', 'addr:village'),
       country: /^[A-Z]{2}$/.test(country) ? country : null,
+      own: Number(name === valueOf(tags, 'name')),
       business: Number(businessTags.some((key) => tags[key])),
       ...point,
     });

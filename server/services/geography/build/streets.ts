@@ -53,6 +53,7 @@ export function streetSorter(gathered: Gatherer) {
     const townAt = (point: Point) =>
       taggedTowns.get(townGrid.squareOf(point)) ?? placesAt(point).towns[0];
     const townOfAll = short ? townAt(middle) : undefined;
+    const [usualTown = null] = commonest(stretch.map(({ town }) => town));
 
     return stretch.map((sighting) => {
       if (sighting.town) return sighting;
@@ -60,12 +61,15 @@ export function streetSorter(gathered: Gatherer) {
         sighting,
         townGrid.squaresAround(sighting).flatMap((s) => tagged.get(s) ?? []),
       );
-      const town = neighbour?.town ?? townOfAll ?? townAt(sighting) ?? null;
+      const town =
+        neighbour?.town ?? townOfAll ?? townAt(sighting) ?? usualTown;
       return { ...sighting, town };
     });
   }
 
-  function describe(sightings: Sighting[], numbered: boolean): FoundStreet {
+  function describe(sightings: Sighting[], stretch: Sighting[]): FoundStreet {
+    const numbered =
+      stretch.filter(({ number }) => number).length >= NUMBERED_FROM;
     const point = middleOf(sightings);
     const { towns, districts } = placesAt(point);
     const all = (
@@ -86,6 +90,7 @@ export function streetSorter(gathered: Gatherer) {
         postcodes: all('postcode'),
         nearby: [...nearby].filter((name) => name !== town),
         numbered,
+        stray: !numbered && !stretch.some(({ own }) => own),
       },
     };
   }
@@ -96,12 +101,11 @@ export function streetSorter(gathered: Gatherer) {
   ) => [...groupBy(items, (item) => fold(townOf(item) ?? '')).values()];
 
   return (sightings: Sighting[]): FoundStreet[] => {
-    const streets = stretchesOf(sightings).flatMap((stretch) => {
-      const houses = stretch.filter(({ number }) => number).length;
-      return byTown(withTowns(stretch), ({ town }) => town).map((inTown) =>
-        describe(inTown, houses >= NUMBERED_FROM),
-      );
-    });
+    const streets = stretchesOf(sightings).flatMap((stretch) =>
+      byTown(withTowns(stretch), ({ town }) => town).map((inTown) =>
+        describe(inTown, stretch),
+      ),
+    );
     // A city may have a dozen High Streets, and a choice must tell them apart.
     for (const namesakes of byTown(streets, ({ details }) => details.town)) {
       if (namesakes.length === 1) continue;

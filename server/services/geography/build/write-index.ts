@@ -34,6 +34,7 @@ export async function writeIndex(
     term: insert('terms', 3),
     street: insert('streets', 6),
     house: insert('houses', 6),
+    postcode: insert('postcodes', 2),
     localityWord: insert('localityWords', 1),
   };
   const covered = coverage();
@@ -50,6 +51,9 @@ export async function writeIndex(
       ` ${words.join(' ')} `,
       JSON.stringify(street.details),
     );
+    for (const postcode of street.details.postcodes) {
+      add.postcode.run(postcodeKey(postcode), streetId);
+    }
     for (const [key, houses] of doorsOf(street)) {
       for (const { postcode, number, lat, lng } of houses) {
         add.house.run(streetId, key, postcode ?? '', number, lat, lng);
