@@ -12,6 +12,8 @@ import {
   OSM_CREDIT,
 } from './map-folder';
 import { estimate, roadDrives } from './roads/roads';
+import { QUESTIONS_AT_ONCE } from './roads/valhalla';
+import { valhallaPool } from './roads/valhalla-pool';
 import { valhallaProcess } from './roads/valhalla-process';
 import { findValhallaPrograms } from './roads/valhalla-programs';
 import { remoteValhalla } from './roads/valhalla-remote';
@@ -64,7 +66,8 @@ export async function openEngines(
   async function openValhalla() {
     if (valhallaUrl) return remoteValhalla(valhallaUrl);
     if (map?.hasRoads && (await findValhallaPrograms())) {
-      return valhallaProcess(map.tiles, log);
+      const engine = () => valhallaProcess(map.tiles, log);
+      return valhallaPool(Array.from({ length: QUESTIONS_AT_ONCE }, engine));
     }
     if (map) log.warn('no router runs here: drives are estimates');
     return null;

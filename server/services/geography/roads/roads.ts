@@ -7,7 +7,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import type { Pair } from '../geography';
 import { type Fan, intoFans, pointKey } from './fans';
-import type { Valhalla } from './valhalla';
+import { QUESTIONS_AT_ONCE, type Valhalla } from './valhalla';
 
 const REMEMBERED_DRIVES = 50_000;
 /** How far two front doors may stand back from the road, together. */
@@ -89,6 +89,13 @@ export function roadDrives(valhalla: Valhalla) {
     });
   }
 
+  // Between two routes of nearly equal cost, Valhalla's choice can depend on the
+  // rest of the matrix. The first answer stands, so a booking and its day agree.
+  function firstAnswer(key: string, drive: Drive) {
+    if (!remembered.has(key)) remembered.set(key, drive);
+    return remembered.get(key);
+  }
+
   return async (pairs: Pair[]): Promise<Drive[]> => {
     const drives = new Map(
       pairs.map(pairKey).map((key) => [key, remembered.get(key)]),
@@ -96,16 +103,16 @@ export function roadDrives(valhalla: Valhalla) {
     const unknown = distinct(pairs, pairKey).filter(
       (pair) => !drives.get(pairKey(pair)),
     );
-    for (const fan of intoFans(await besideRoads(unknown))) {
-      for (const [i, drive] of (await measure(fan)).entries()) {
-        // Between two routes of nearly equal cost, Valhalla's choice can depend
-        // on the rest of the matrix. The first answer stands, so that a booking
-        // and its day agree.
-        const key = pairKey(fan.pairs[i]!);
-        if (!remembered.has(key)) remembered.set(key, drive);
-        drives.set(key, remembered.get(key));
+    const fans = intoFans(await besideRoads(unknown)).values();
+    async function takeFans() {
+      for (const fan of fans) {
+        for (const [i, drive] of (await measure(fan)).entries()) {
+          const key = pairKey(fan.pairs[i]!);
+          drives.set(key, firstAnswer(key, drive));
+        }
       }
     }
+    await Promise.all(Array.from({ length: QUESTIONS_AT_ONCE }, takeFans));
     return pairs.map((pair) => drives.get(pairKey(pair)) ?? estimate(pair));
   };
 }

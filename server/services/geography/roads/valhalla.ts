@@ -22,5 +22,8 @@ export interface Valhalla {
   close(): void;
 }
 
+/** How many questions of one call are under way at a time. */
+export const QUESTIONS_AT_ONCE = 2;
+
 /** Too far apart, in unconnected regions, no road nearby, and no path (twice). */
 export const noRoadCodes = [154, 170, 171, 441, 442];
