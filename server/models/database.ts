@@ -1,7 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError, type Settings } from '../settings';
 import { migrate } from './migrations';
@@ -10,7 +9,8 @@ import { connectSqlite } from './sqlite';
 
 export { connectSqlite };
 
-function connectPostgres(connectionString: string, log: Logger): Database {
+async function connectPostgres(connectionString: string, log: Logger) {
+  const { default: pg } = await import('pg');
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
@@ -41,7 +41,7 @@ export async function openDatabase(settings: Settings, log: Logger) {
   let db: Database | undefined;
   try {
     db = settings.DATABASE_URL
-      ? connectPostgres(settings.DATABASE_URL, log)
+      ? await connectPostgres(settings.DATABASE_URL, log)
       : connectSqlite(privateFile(sqlitePath(settings)));
     await migrate(db);
     return db;

@@ -1,6 +1,6 @@
-import { SqliteIntrospector } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from './schema';
+import { isSqlite } from './sqlite';
 
 type Work<Result> = (trx: Database) => Promise<Result>;
 
@@ -11,7 +11,7 @@ type Work<Result> = (trx: Database) => Promise<Result>;
  */
 export function groupCommit(db: Database) {
   const alone = <Result>(work: Work<Result>) => db.transaction().execute(work);
-  if (!(db.introspection instanceof SqliteIntrospector)) return alone;
+  if (!isSqlite(db)) return alone;
 
   let open: { works: Work<unknown>[]; results: Promise<unknown[]> } | undefined;
 

@@ -6,6 +6,7 @@ import {
   SqliteAdapter,
   type SqliteDatabase,
   SqliteDialect,
+  SqliteIntrospector,
 } from 'kysely';
 import type { Database, Schema } from './schema';
 
@@ -57,3 +58,11 @@ export const connectSqlite = (path: string): Database =>
       },
     }),
   });
+
+export const isSqlite = (db: Database) =>
+  db.introspection instanceof SqliteIntrospector;
+
+/** Deleted rows would otherwise stay readable in SQLite's write-ahead log. */
+export async function emptyLog(db: Database) {
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}

@@ -1,5 +1,7 @@
 import { references, tableNames } from '@roundbrush/core/records/tables';
 import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { startMailServer } from '../support/mail';
 import { apiForFile } from './support/api';
@@ -9,7 +11,7 @@ import { fillDiary, newClient } from './support/samples';
 
 const mail = await startMailServer();
 afterAll(mail.close);
-const { url, app, db } = await apiForFile({ SMTP_URL: mail.url });
+const { url, app, db, dataDir } = await apiForFile({ SMTP_URL: mail.url });
 
 async function neighbours() {
   const [first, second] = [await signUp(url), await signUp(url)];
@@ -132,6 +134,9 @@ test('deleting an account leaves the database as it was before it', async () => 
 
   expect((await call('DELETE', '/account', login)).status).toBe(200);
   expect(await contents()).toEqual(before);
+  const naming = (file) =>
+    readFileSync(join(dataDir, file)).includes(login.email);
+  expect(readdirSync(dataDir).filter(naming)).toEqual([]);
   expect((await call('GET', '/tables/clients')).status).toBe(401);
   expect((await call('POST', '/auth/sign-in', login)).status).toBe(401);
 });

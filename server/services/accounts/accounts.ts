@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteAttempts } from '../../models/attempts';
 import { deleteResetCode } from '../../models/reset-codes';
 import type { Database, UserRow } from '../../models/schema';
+import { emptyLog } from '../../models/sqlite';
 import { deleteTokensOf } from '../../models/tokens';
 import {
   deleteUser,
@@ -129,6 +130,7 @@ export function createAccounts(parts: Parts) {
         await forget(trx, user);
         await deleteUser(trx, user.id);
       });
+      await emptyLog(db);
     },
   };
 }

@@ -32,7 +32,7 @@ export async function apiForFile(env: Record<string, string> = {}) {
     await db.destroy();
     await database.drop();
   });
-  return { url, app, db, clock };
+  return { url, app, db, clock, dataDir: database.env.DATA_DIR };
 }
 
 /** An empty database, until the test ends. */
