@@ -1,5 +1,7 @@
 import type { ApiProblem } from '@roundbrush/core/api/errors';
 import type { FieldErrors } from '@roundbrush/core/records/validate';
+import { MINUTE_MS } from '@roundbrush/core/time/calendar';
+import { z } from 'zod';
 
 const statuses = {
   invalid: 400,
@@ -17,6 +19,7 @@ const statuses = {
   rate_limited: 429,
   internal: 500,
   mail_unavailable: 503,
+  map_unavailable: 503,
 } as const;
 
 export type ProblemCode = keyof typeof statuses;
@@ -39,15 +42,29 @@ export class Problem extends Error {
   }
 }
 
-export class RateLimited extends Problem {
-  constructor(readonly waitMs: number) {
-    const minutes = Math.ceil(waitMs / 60_000);
-    super(
-      'rate_limited',
-      `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
-    );
+/** A problem that passes by itself, after `waitMs`. */
+export class PassingProblem extends Problem {
+  constructor(
+    code: ProblemCode,
+    message: string,
+    readonly waitMs: number,
+  ) {
+    super(code, message);
   }
 }
+
+export function rateLimited(waitMs: number) {
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
+  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  const message = `Too many attempts. Try again in ${wait}.`;
+  return new PassingProblem('rate_limited', message, waitMs);
+}
+
+// zod's own words for this are "Invalid input: expected string, received undefined".
+z.config({
+  customError: ({ input }) =>
+    input === undefined ? 'This is missing' : undefined,
+});
 
 const FIELDS_NAMED = 20;
 

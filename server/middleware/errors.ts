@@ -3,7 +3,8 @@ import { fieldErrors } from '@roundbrush/core/records/validate';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
-import { invalid, Problem, RateLimited } from '../problem';
+import { invalid, PassingProblem, Problem } from '../problem';
+import { EngineDown } from '../services/geography/geography';
 
 const nothingHere = () =>
   new Problem('not_found', 'There is nothing at this address.');
@@ -16,6 +17,10 @@ export const notFound: RequestHandler = () => {
 function toProblem(error: unknown): Problem | null {
   if (error instanceof Problem) return error;
   if (error instanceof ZodError) return invalid(fieldErrors(error));
+  if (error instanceof EngineDown) {
+    const message = 'The map is not answering. Try again shortly.';
+    return new PassingProblem('map_unavailable', message, 2000);
+  }
   // Express and its parsers mark what is the caller's fault with a status.
   const { status = 500, type } = error as { status?: number; type?: string };
   if (status >= 500) return null;
@@ -44,7 +49,7 @@ export const answerErrors =
     const problem =
       known ??
       new Problem('internal', 'The server had a problem. Try again shortly.');
-    if (problem instanceof RateLimited) {
+    if (problem instanceof PassingProblem) {
       response.set('Retry-After', String(Math.ceil(problem.waitMs / 1000)));
     }
     if (problem.status === 401) response.set('WWW-Authenticate', 'Bearer');

@@ -1,4 +1,3 @@
-import type { ApiProblem } from '@roundbrush/core/api/errors';
 import {
   drivesBody,
   type DrivesReply,
@@ -11,18 +10,9 @@ import {
   type MapReply,
   type SuggestReply,
 } from '@roundbrush/core/api/geography';
-import { type ErrorRequestHandler, Router } from 'express';
+import { Router } from 'express';
 import { setImmediate } from 'node:timers/promises';
-import { EngineDown, type Geography } from '../services/geography/geography';
-
-const answerEngineDown: ErrorRequestHandler = (error, _, response, next) => {
-  if (!(error instanceof EngineDown)) return next(error);
-  const problem: ApiProblem = {
-    code: 'map_unavailable',
-    message: 'The map is not answering. Try again shortly.',
-  };
-  response.status(503).set('Retry-After', '2').json({ error: problem });
-};
+import type { Geography } from '../services/geography';
 
 export function geographyRoutes(geography: Geography) {
   const router = Router();
@@ -70,5 +60,5 @@ export function geographyRoutes(geography: Geography) {
     response.json({ mapId, drives } satisfies DrivesReply);
   });
 
-  return router.use(answerEngineDown);
+  return router;
 }

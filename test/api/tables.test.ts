@@ -49,6 +49,13 @@ test('a new row gets its defaults, keeps createdAt and drops unknown keys', asyn
   expect(row).not.toHaveProperty('colour');
 });
 
+test('a new row is told which fields it lacks', async () => {
+  const { send } = await signUp(url);
+  const { status, body } = await send(newClient({ lastName: undefined }));
+  expect(status).toBe(400);
+  expect(body.error.fields).toEqual({ lastName: 'This is missing' });
+});
+
 test('a write that loses gets 409 and the winning row', async () => {
   const { send } = await signUp(url);
   const client = newClient({ phone: '1' }, { updatedAt: minutesAgo(60) });

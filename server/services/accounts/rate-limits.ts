@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { DAY_MS, MINUTE_MS } from '@roundbrush/core/time/calendar';
 import { countAttempt, findAttempts } from '../../models/attempts';
 import type { Database } from '../../models/schema';
-import { RateLimited } from '../../problem';
+import { rateLimited } from '../../problem';
 import type { KeyOf } from './keys';
 
 /** Which account is asked about, and from which network address. */
@@ -73,7 +73,7 @@ export function createRateLimits(
     if (attempts <= Math.ceil(max * factor)) return;
     // Strangers on many addresses cannot keep the owner out of a familiar one.
     if (!by.includes('address') && (await read('familiar', caller))) return;
-    throw new RateLimited(until - now());
+    throw rateLimited(until - now());
   }
 
   /** Counts an attempt under each rule in turn, and throws at the first passed. */

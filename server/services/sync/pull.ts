@@ -10,8 +10,9 @@ import { type Cursor, formatCursor } from './cursor';
 /** A row as stored JSON, which goes into an answer unparsed. */
 export type Pulled = Pick<RecordRow, 'table_name' | 'body'>;
 
+// A phone takes in a page in one go, and a larger one would stall its screen.
 // Rows differ a thousandfold in size, so a page is filled slice by slice.
-const PAGE_CHARS = 3_000_000;
+const PAGE_CHARS = 1_000_000;
 const SLICE_ROWS = 600;
 
 export function createPull(db: Database, now: () => number) {
