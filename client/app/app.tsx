@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StoreProvider } from '@/hooks/store-provider';
 import { ThemeProvider } from '@/theme/theme-provider';
 import { useStyles } from './app-styles';
+import { CrashGuard } from './crash-guard';
 import { RootNavigator } from './navigation/root-navigator';
 
 /** Keeps the app to a centred column in a wide window. */
@@ -36,7 +37,11 @@ export function App() {
       <StoreProvider>
         <ThemeProvider>
           <StatusBar style="auto" />
-          <Frame>{(fontsLoaded || fontError) && <RootNavigator />}</Frame>
+          <Frame>
+            <CrashGuard>
+              {(fontsLoaded || fontError) && <RootNavigator />}
+            </CrashGuard>
+          </Frame>
         </ThemeProvider>
       </StoreProvider>
     </SafeAreaProvider>
