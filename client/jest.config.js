@@ -1,5 +1,3 @@
-const { transform } = require('jest-expo/jest-preset');
-
 // These ship source or ES modules, which Jest cannot run as they are.
 const untranspiled = [
   '(jest-)?react-native',
@@ -18,10 +16,20 @@ const untranspiled = [
   'uuid',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['**/*.native.test.{ts,tsx}'],
-  testTimeout: 120_000,
-  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+const on = (displayName, preset, files) => ({
+  displayName,
+  preset,
+  testMatch: [files],
+  transform: {
+    '\\.mjs$': require(`${preset}/jest-preset`).transform['\\.[jt]sx?$'],
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')}))`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    on('iOS', 'jest-expo', '**/*.native.test.{ts,tsx}'),
+    on('Android', 'jest-expo/android', '**/app.native.test.tsx'),
+  ],
 };
