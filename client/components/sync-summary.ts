@@ -35,7 +35,7 @@ export function syncSummary(state: SyncState): Summary {
       icon: CloudAlert,
       tone: 'danger',
       title: `${count(refused, 'change needs', 'changes need')} attention`,
-      text: 'What the server did not accept is not in your diary. It stays here until you settle it.',
+      text: 'What the server did not accept waits here, outside your diary.',
     };
   }
   if (problem) {
@@ -86,7 +86,7 @@ export function syncSummary(state: SyncState): Summary {
     icon: CloudCheck,
     tone: 'accent',
     title: 'Up to date',
-    text: 'Your diary is on the server and on this phone. Photos stay on the device that took them.',
+    text: 'Every change has reached the server.',
     quiet: true,
   };
 }

@@ -9,6 +9,7 @@ import type { Stored } from './disk/stored';
 import type { Save } from './edits';
 import { createSave } from './save';
 import { accountSlice, type StateStore } from './state';
+import { createClocks } from './sync/clocks';
 import { createExchange } from './sync/exchange';
 import { createRefusals } from './sync/refusals';
 import { afterFailure, reportStored } from './sync/report';
@@ -46,11 +47,13 @@ export async function openDiary(
   const warmUp = startWarmUp(view, device);
 
   dispatch(changed(initialSyncState));
-  const { round, lastReading } = createExchange({
+  const clocks = createClocks(device, disk);
+  const round = createExchange({
     device,
     api,
     disk,
     view,
+    clocks,
     parse: warmUp.parse,
     onReceived: (rows) => shown && dispatch(answered(rows)),
   });
@@ -70,7 +73,7 @@ export async function openDiary(
     userId,
     disk,
     view,
-    lastReading,
+    clocks,
     onQueued: scheduler.syncNow,
   });
   const save: Save = (edits) => saveWith(edits);

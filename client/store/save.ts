@@ -1,4 +1,3 @@
-import type { ClockReading } from '@roundbrush/core/sync/edit-time';
 import { isDerived } from '@roundbrush/core/sync/record-kinds';
 import { toIso } from '@roundbrush/core/time/calendar';
 import { type Device, letScreenDraw } from './device';
@@ -8,6 +7,7 @@ import { appended } from './disk/page';
 import { type QueuedWrite, type Stored, withLists } from './disk/stored';
 import type { Edit } from './edits';
 import { planWrite, SaveError } from './plan-write';
+import type { Clocks } from './sync/clocks';
 import { recordName } from './sync/record-name';
 
 /** A large import lets the screen draw after this many edits. */
@@ -21,7 +21,7 @@ interface Parts {
   userId: string;
   disk: Disk;
   view: View;
-  lastReading(): ClockReading | null;
+  clocks: Clocks;
   onQueued(): void;
 }
 
@@ -30,7 +30,7 @@ export function createSave({
   userId,
   disk,
   view,
-  lastReading,
+  clocks,
   onQueued,
 }: Parts) {
   let lastTime = 0;
@@ -45,7 +45,7 @@ export function createSave({
   async function plan(edits: readonly Edit[]) {
     const draft = view.shown.draft();
     const updatedAt = toIso(nextTime());
-    const clock = lastReading() ?? undefined;
+    const clock = clocks.last() ?? undefined;
     const writes: QueuedWrite[] = [];
     for (const [index, edit] of edits.entries()) {
       if (index > 0 && index % EDITS_AT_A_TIME === 0)

@@ -7,7 +7,9 @@ const unstorable = /[\0\ud800-\udfff]/u;
 export const text = (max: number) =>
   z
     .string()
-    .max(max, `Keep this to ${max.toLocaleString('en')} characters`)
+    .max(max, {
+      error: () => `Keep this to ${max.toLocaleString('en')} characters`,
+    })
     .refine(
       (value) => !unstorable.test(value),
       'This holds a character that cannot be saved',
@@ -36,7 +38,11 @@ const calendarMessage = 'Choose a year from 1900 to 2199';
 
 /** Any ISO 8601 instant, stored in UTC so that text order is time order. */
 export const instant = z.iso
-  .datetime({ offset: true, error: 'This is not an ISO 8601 instant' })
+  .datetime({
+    offset: true,
+    error:
+      'Write the instant with seconds and a zone, like 2027-03-02T10:00:00Z',
+  })
   .refine(inCalendar, calendarMessage)
   .transform((value) => new Date(value).toISOString());
 

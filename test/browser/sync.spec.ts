@@ -14,6 +14,7 @@ test('two tabs save at once, lose nothing, and sign out together', async ({
   app,
   business,
   context,
+  page,
 }) => {
   await app.open(business);
   const tab = await driveApp(await context.newPage());
@@ -33,11 +34,12 @@ test('two tabs save at once, lose nothing, and sign out together', async ({
   await expect(app.text(/^New service (Braids|Toner)$/)).toHaveCount(2);
   await app.inspect('sync-offline');
   await app.tap('Sync now');
-  await expect(app.text('Still no connection')).toBeVisible();
+  await expect(app.text('Could not reach the server')).toBeVisible();
 
   await context.setOffline(false);
   await expect(app.text('Up to date')).toBeVisible();
   await poll(business, 'services', 'name').toEqual(['Braids', 'Toner']);
+  await page.clock.fastForward('00:10');
   await app.inspect('sync-done');
 
   await tab.tab('Settings');

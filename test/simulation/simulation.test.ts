@@ -10,7 +10,7 @@ test(
   { timeout: 0 },
   async () => {
     // Outside production, redux-persist logs each write that fails.
-    vi.spyOn(console, 'error').mockImplementation(() => {});
+    const logged = vi.spyOn(console, 'error').mockImplementation(() => {});
     const server = await startServer();
     onTestFinished(async () => void (await server.close()));
     const events: Record<string, number> = {};
@@ -21,6 +21,7 @@ test(
       await simulate(server, seed, count).catch((error) =>
         failures.push(`seed ${seed}: ${error.message}`),
       );
+      logged.mockClear();
     }
 
     if (process.env.SEEDS)

@@ -23,7 +23,8 @@ interface Options {
   random?: () => number;
 }
 
-const never = new Promise<never>(() => {});
+// A shared promise would keep every killed app in memory.
+const never = () => new Promise<never>(() => {});
 
 function watched(first?: boolean) {
   const listeners = new Set<(value: boolean) => void>();
@@ -61,7 +62,7 @@ export function standInDevice(
   ) {
     for (const item of items) {
       life.writesLeft -= 1;
-      if (killed()) await never;
+      if (killed()) await never();
       write(item);
     }
   }
@@ -84,7 +85,7 @@ export function standInDevice(
       read: async () => hardware.credentials,
       write: (next) => each([next], () => (hardware.credentials = next)),
     },
-    transport: (call) => (killed() ? never : transport(call)),
+    transport: (call) => (killed() ? never() : transport(call)),
     watchConnection: connection.watch,
     watchForeground: foreground.watch,
     showNotice: ({ text }) => killed() || hardware.notices.push(text),

@@ -172,6 +172,26 @@ test('an unreadable copy can be replaced from the server', async () => {
   expect(app.diary().rows('clients')).toHaveLength(1);
 });
 
+test('a tab that stayed open follows the one that replaced the copy', async () => {
+  const elsewhere = await signedIn();
+  const client = newClient();
+  await elsewhere.save(client);
+  await elsewhere.sync();
+  const stayed = await signedIn(elsewhere.login);
+  stayed.network.online = false;
+  for (const each of clients(3)) await stayed.save(each);
+  await elsewhere.save(update('clients', client.id, { phone: '1' }));
+  await elsewhere.sync();
+
+  const tab = await relaunch(stayed);
+  await tab.sync();
+  tab.network.online = true;
+  await tab.store.startAfresh();
+  await tab.sync();
+  await stayed.save(newClient());
+  expect(stayed.diary().row('clients', client.id).phone).toBe('1');
+});
+
 const fixtures = new URL('./versions/', import.meta.url);
 
 test.each(readdirSync(fixtures))(

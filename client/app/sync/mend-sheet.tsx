@@ -5,7 +5,7 @@ import { TextField } from '@/components/text-field';
 import { type Refusal, useRefusalActions } from '@/hooks/sync/use-sync-actions';
 import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { SaveError } from '@/hooks/use-save';
-import type { WrittenField } from './written-fields';
+import type { WrittenField } from './write-words';
 
 const ONE_LINE = /^.{0,40}$/;
 

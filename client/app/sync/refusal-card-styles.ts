@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  fields: { columnGap: 24 },
-  field: { maxWidth: '100%' },
+  field: { maxWidth: '100%', paddingRight: 12 },
 });

@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useRow } from '@/hooks/use-records';
 import { MendSheet } from './mend-sheet';
 import { styles } from './refusal-card-styles';
-import { titleOf, writtenFields } from './written-fields';
+import { titleOf, writtenFields } from './write-words';
 
 export function RefusalCard({ refusal }: { refusal: Refusal }) {
   const { discard, resend } = useRefusalActions();
@@ -41,7 +41,7 @@ export function RefusalCard({ refusal }: { refusal: Refusal }) {
       <Text variant="heading">{titleOf(write)}</Text>
       <Callout tone="warning" text={refusal.error.message} />
       {fields.length > 0 && (
-        <Row wrap top gap={12} style={styles.fields}>
+        <Row wrap top gap={12}>
           {fields.map(({ name, label, text }) => (
             <Column key={name} style={styles.field}>
               <Text variant="caption">{label}</Text>

@@ -1,7 +1,11 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Images from 'lucide-react-native/icons/images';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Button } from '@/components/button';
+import { RowsCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Column } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
 import { Progress } from '@/components/progress';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -12,7 +16,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useSyncState } from '@/hooks/use-sync-state';
 import { RefusalCard } from './refusal-card';
 import { WaitingList } from './waiting-list';
-import { dayAndTime } from './written-fields';
+import { dayAndTime } from './write-words';
 
 const CARDS_AT_A_TIME = 20;
 
@@ -21,7 +25,7 @@ export function SyncStatus() {
   const syncNow = useSyncNow();
   const format = useFormat();
   const { icon, tone, title, text, progress } = syncSummary(state);
-  const { syncedAt, refusals } = state;
+  const { complete, waiting, refusals, syncedAt } = state;
   const unlisted = refusals.length - CARDS_AT_A_TIME;
 
   return (
@@ -60,7 +64,21 @@ export function SyncStatus() {
           {progress && <Progress {...progress} />}
         </EmptyState>
       )}
-      <WaitingList />
+      {waiting > 0 && <WaitingList />}
+      {complete && waiting + refusals.length === 0 && (
+        <RowsCard>
+          <ListRow
+            icon={Calendar}
+            title="Your diary"
+            detail="On the server and on this phone, so it works with no signal"
+          />
+          <ListRow
+            icon={Images}
+            title="Your photos"
+            detail="Only on the device that took them"
+          />
+        </RowsCard>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import type { QueuedWrite } from '@/hooks/sync/use-sync-actions';
 import { useFormat } from '@/hooks/use-format';
 import { useSyncState } from '@/hooks/use-sync-state';
-import { dayAndTime, titleOf } from './written-fields';
+import { dayAndTime, titleOf } from './write-words';
 
 function iconOf(write: QueuedWrite) {
   if (write.kind === 'delete') return Trash;
@@ -19,7 +19,6 @@ export function WaitingList() {
   const { waiting, nextWrites } = useSyncState();
   const format = useFormat();
   const unlisted = waiting - nextWrites.length;
-  if (waiting === 0) return null;
 
   return (
     <Section title="Waiting to be sent">

@@ -11,8 +11,9 @@ export function useSyncNow() {
   return async () => {
     await syncNow();
     const { online, problem } = state.getState().sync;
-    if (problem) showNotice({ text: 'Still cannot sync' });
-    else if (!online) showNotice({ text: 'Still no connection to the server' });
+    if (problem) showNotice({ text: 'Could not sync just now' });
+    else if (!online)
+      showNotice({ text: 'Could not reach the server just now' });
   };
 }
 

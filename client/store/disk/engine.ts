@@ -18,18 +18,20 @@ export type Persisted = Stored & { _persist: PersistState };
 /** Another tab committed first. */
 export class Overtaken extends Error {}
 
+const emptyDisk = {
+  headText: null as string | null,
+  revision: 0,
+  stored: nothingStored,
+  refs: new Map<Page<unknown>, PageRef>(),
+};
+
 /** A storage engine for redux-persist that writes only the pages that are new. */
 export function createEngine(storage: Storage, userId: string) {
   const headKey = headKeyOf(userId);
   const keysOf = (ref: PageRef) => entryKeysOf(userId, ref);
   const readHead = async () => (await storage.read([headKey]))[0] ?? null;
 
-  let onDisk = {
-    headText: null as string | null,
-    revision: 0,
-    stored: nothingStored,
-    refs: new Map<Page<unknown>, PageRef>(),
-  };
+  let onDisk = emptyDisk;
 
   /** The pages by name, or null if one is not whole. */
   async function readPages(refs: PageRef[]) {
@@ -49,15 +51,12 @@ export function createEngine(storage: Storage, userId: string) {
   async function getItem(): Promise<Persisted | undefined> {
     const headText = await readHead();
     if (headText === null) {
-      onDisk = {
-        headText,
-        revision: 0,
-        stored: nothingStored,
-        refs: new Map(),
-      };
+      onDisk = emptyDisk;
       return undefined;
     }
     const { version, revision, progress, lists } = JSON.parse(headText) as Head;
+    // Another tab has started afresh, so old page names mean new pages.
+    if (revision < onDisk.revision) onDisk = emptyDisk;
     const refs = Object.values(lists).flat();
     const pages = await readPages(refs);
     if (!pages) {

@@ -2,12 +2,7 @@ import type { Api } from '@/services/api';
 import type { Changes, Write } from '@roundbrush/core/api/sync';
 import { type TableName, tableNames } from '@roundbrush/core/records/tables';
 import { firstBatch } from '@roundbrush/core/sync/batch';
-import {
-  type ClockReading,
-  clockWasSet,
-  editTime,
-  readClocks,
-} from '@roundbrush/core/sync/edit-time';
+import { type ClockReading, editTime } from '@roundbrush/core/sync/edit-time';
 import { toIso } from '@roundbrush/core/time/calendar';
 import type { Device } from '../device';
 import type { View } from '../diary/view';
@@ -16,13 +11,8 @@ import { itemsOf } from '../disk/page';
 import { type Lists, type Stored, withProgress } from '../disk/stored';
 import { absorb } from './absorb';
 import { announcement } from './announce';
+import type { Clocks } from './clocks';
 import { afterRestore } from './reoffer';
-
-/** After this long, or any jump of the clock as large, the clocks are compared again. */
-const READING_LIFE_MS = 90_000;
-
-const isRecent = (then: number, now: number) =>
-  now >= then && now - then < READING_LIFE_MS;
 
 const RESTORED =
   'The server was restored from a backup. This phone is sending it what it lacks.';
@@ -32,18 +22,16 @@ interface Parts {
   api: Api;
   disk: Disk;
   view: View;
+  clocks: Clocks;
   parse(tables: TableName[]): Promise<void>;
   onReceived(rows: number): void;
 }
 
-function* outgoing(
-  queue: Lists['queue'],
-  clocks: ClockReading,
-): Iterable<Write> {
+function* outgoing(queue: Lists['queue'], now: ClockReading): Iterable<Write> {
   for (const { clock, record, isNew, ...write } of itemsOf(queue)) {
     if (!write.reoffer) {
       write.updatedAt = toIso(
-        editTime(Date.parse(write.updatedAt), clock ?? null, clocks),
+        editTime(Date.parse(write.updatedAt), clock ?? null, now),
       );
     }
     yield write;
@@ -51,30 +39,9 @@ function* outgoing(
 }
 
 /** The conversation with the server, one round at a time. */
-export function createExchange({
-  device,
-  api,
-  disk,
-  view,
-  parse,
-  onReceived,
-}: Parts) {
-  let reading: ClockReading | null = null;
+export function createExchange(parts: Parts) {
+  const { device, api, disk, view, clocks, parse, onReceived } = parts;
   let unstoredNotice: string | null = null;
-
-  const lastReading = () => reading ?? disk.stored.progress.clock;
-
-  /** Both clocks now, if they were compared lately. */
-  function clocksNow(): ClockReading | null {
-    const phone = device.now();
-    return reading && isRecent(reading.phone, phone)
-      ? { phone, server: reading.server + phone - reading.phone }
-      : null;
-  }
-
-  /** A poll that brings nothing is worth a write only if the clock was set. */
-  const readingToKeep = ({ progress: { clock } }: Stored) =>
-    clock && reading && !clockWasSet(clock, reading) ? clock : reading;
 
   /** On a full disk the same answer comes at every try, but is told once. */
   function tell(text: string | null) {
@@ -94,14 +61,7 @@ export function createExchange({
       sentAt: toIso(sentAt),
       writes,
     });
-    const received = device.now();
-    // The app may have slept, or the clock been set, while the reply was due.
-    if (isRecent(sentAt, received)) {
-      reading = readClocks(
-        { sent: sentAt, received, serverTime: serverTime ?? received },
-        lastReading(),
-      );
-    }
+    clocks.compare(sentAt, serverTime);
     if (!reply.restored) onReceived(reply.more ? countRows(reply.changes) : 0);
     return reply;
   }
@@ -127,7 +87,7 @@ export function createExchange({
   }
 
   /** Sends a batch and stores the answer. Resolves to whether more is to do. */
-  async function round(): Promise<boolean> {
+  return async function round(): Promise<boolean> {
     const { cursor, usable, complete } = disk.stored.progress;
     if (!usable) {
       await fetchEssentials();
@@ -138,9 +98,9 @@ export function createExchange({
     // restore, when the pull shows that most rows need not be offered.
     const { queue } = disk.stored.lists;
     const restoring = !complete && queue[0]?.items[0]?.reoffer;
-    const clocks = restoring ? null : clocksNow();
-    const writes = clocks ? firstBatch(outgoing(queue, clocks)) : [];
-    let reply = await ask(cursor, writes, clocks?.phone);
+    const now = restoring ? null : clocks.now();
+    const writes = now ? firstBatch(outgoing(queue, now)) : [];
+    let reply = await ask(cursor, writes, now?.phone);
     const results = reply.restored ? [] : reply.results;
     // Told before it is stored: if the app ends in between, it is told again.
     tell(reply.restored ? RESTORED : announcement(itemsOf(queue), results));
@@ -163,7 +123,7 @@ export function createExchange({
         : withProgress(absorb(view, stored, results, pages), {
             cursor: last.cursor,
             complete: complete || !last.more,
-            clock: last.cursor === cursor ? readingToKeep(stored) : reading,
+            clock: clocks.toStore(last.cursor !== cursor),
           }),
     );
     unstoredNotice = null;
@@ -173,9 +133,7 @@ export function createExchange({
       last.more ||
       disk.stored.lists.queue.length > 0
     );
-  }
-
-  return { round, lastReading };
+  };
 }
 
 const countRows = (changes: Changes) =>
