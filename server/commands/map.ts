@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { resolve } from 'node:path';
+import type { Manifest } from '../services/geography/map-folder';
 import { OperatorError } from '../settings';
 
 const REPORT_EVERY_MS = 5000;
@@ -25,30 +26,36 @@ function progressPrinter() {
   };
 }
 
+const summary = ({ info, houses, hasRoads }: Manifest) =>
+  [
+    `The map now covers ${info.area}.`,
+    houses > 0
+      ? `House numbers on it: ${houses.toLocaleString('en')}`
+      : 'It has no house numbers, so addresses are placed by their street alone.',
+    info.example && `An address to try: ${info.example}`,
+    'A running server picks it up by itself.',
+    !hasRoads &&
+      'Valhalla does not run on this computer, so the map has addresses only. Drives are estimates unless VALHALLA_URL is set.',
+  ].filter(Boolean);
+
 async function add(source: string, dataDir: string, complete?: boolean) {
   // The builders are heavy, and `serve` has no use for them.
   const { addMap, isUrl } = await import('../services/geography/build/add-map');
-  // npm runs scripts in the project's root, and says where it was called from.
-  const from = process.env.INIT_CWD ?? '';
+  // `npm run map` runs in the project's root, and says where it was called from.
+  const { npm_lifecycle_event: script, INIT_CWD = '' } = process.env;
+  const from = script === 'map' ? INIT_CWD : '';
   const interrupt = new AbortController();
   for (const name of ['SIGINT', 'SIGTERM']) {
     process.on(name, () => interrupt.abort());
   }
   const { progress, stop } = progressPrinter();
   try {
-    const { info, hasRoads } = await addMap(
+    const manifest = await addMap(
       isUrl(source) ? source : resolve(from, source),
       dataDir,
       { progress, complete, signal: interrupt.signal },
     );
-    console.log(`The map now covers ${info.area}.`);
-    if (info.example) console.log(`An address to try: ${info.example}`);
-    console.log('A running server picks it up by itself.');
-    if (!hasRoads) {
-      console.log(
-        'Valhalla does not run on this computer, so the map has addresses only. Drives are estimates unless VALHALLA_URL is set.',
-      );
-    }
+    console.log(summary(manifest).join('\n'));
   } catch (error) {
     // A code marks the system's own refusals, such as a full disk.
     const { message, code } = error as NodeJS.ErrnoException;

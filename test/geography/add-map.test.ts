@@ -79,6 +79,7 @@ test('a running server picks up the map that `map add` builds', async () => {
   });
   expect(code).toBe(0);
   expect(stdout).toMatch(/Reading.*Indexing.*Building roads.*around Brindle/s);
+  expect(stdout).toContain('House numbers on it: 3');
   expect((await geography.map())!.id).not.toBe(before.id);
   expect((await geography.geocode('3 Weir Lane')).match?.precision).toBe(
     'house',

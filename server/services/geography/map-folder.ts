@@ -12,6 +12,7 @@ export interface Manifest {
   format: number;
   /** False if it was built where Valhalla cannot run. */
   hasRoads: boolean;
+  houses: number;
   info: MapInfo;
 }
 

@@ -38,13 +38,15 @@ export async function buildMap(
   const hasRoads = await buildRoads({ extract, tiles, scratch }, options);
   await rm(scratch, { recursive: true });
 
+  const { houses, ...area } = covered;
   const manifest: Manifest = {
     format: MAP_FORMAT,
     hasRoads,
+    houses,
     info: {
       // The same file gives the same id, so phones have nothing to look up again.
       id: mapIdOf(hash, MAP_FORMAT),
-      ...covered,
+      ...area,
       credit: OSM_CREDIT,
       ...options.describe,
     },

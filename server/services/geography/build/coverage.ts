@@ -15,8 +15,10 @@ interface Town {
 /** Keeps just enough of each town to say which area a map covers. */
 export function coverage() {
   const towns = new Map<string, Town>();
+  let houses = 0;
   return {
     add(street: FoundStreet) {
+      houses += street.houses.length;
       const key = fold(street.details.town ?? '');
       const size = street.houses.length + 1;
       const plain = street.houses.find((h) => /^[\d-]+$/.test(h.number!));
@@ -27,7 +29,9 @@ export function coverage() {
       towns.set(key, town);
     },
 
-    result(): Pick<MapInfo, 'area' | 'example' | 'center'> {
+    result(): Pick<MapInfo, 'area' | 'example' | 'center'> & {
+      houses: number;
+    } {
       const ranked = [...towns.values()].sort((a, b) => b.size - a.size);
       const names = ranked
         .filter(({ size }) => size >= LEAST_SHARE * ranked[0]!.size)
@@ -41,6 +45,7 @@ export function coverage() {
             ? `the area around ${new Intl.ListFormat('en-GB').format(names)}`
             : 'an area with no named towns',
         example: street ? labelOf(street.details, number, postcode) : null,
+        houses,
         center: street?.point ?? null,
       };
     },
