@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import { deleteAttempts } from '../../models/attempts';
 import { deleteResetCode } from '../../models/reset-codes';
 import type { Database, UserRow } from '../../models/schema';
@@ -28,6 +29,10 @@ interface Parts {
   now: () => number;
 }
 
+// Each check also commits to the database. Taken a few at a time, a burst of
+// sign-ins spreads those commits out, and holds up nobody's sync.
+const CHECKS_AT_ONCE = 6;
+
 const refusals = {
   email_taken: ['email', 'This e-mail address has an account already.'],
   wrong_credentials: [null, 'The e-mail address or the password is wrong.'],
@@ -42,6 +47,7 @@ function refusal(code: keyof typeof refusals) {
 
 export function createAccounts(parts: Parts) {
   const { db, keyOf, limits, passwords, resetCodes, tokens, now } = parts;
+  const inTurn = pLimit(CHECKS_AT_ONCE);
 
   async function verify(
     caller: Caller,
@@ -108,7 +114,7 @@ export function createAccounts(parts: Parts) {
     },
 
     async signIn(caller: Caller, password: string) {
-      const user = await verify(caller, password, 'wrong_credentials');
+      const user = await inTurn(verify, caller, password, 'wrong_credentials');
       return unlessChanged(user, (trx) => admit(trx, user, caller));
     },
 
