@@ -28,6 +28,8 @@ export const buildServer = () =>
       entryNames: '[name]',
       outdir: serverDir,
       bundle: true,
+      // Keeps the map builder's libraries out of the server's start.
+      splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',

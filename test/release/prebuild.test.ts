@@ -41,6 +41,8 @@ test('the native projects carry our settings, and only the permissions used', as
   expect(reasons.map(([, use, firstWord]) => [use, firstWord])).toEqual([
     ['Camera', 'Roundbrush'],
     ['Contacts', 'Roundbrush'],
+    // Of development builds. A build step takes it out of a release.
+    ['LocalNetwork', 'Expo'],
     ['LocationWhenInUse', 'Roundbrush'],
   ]);
   expect(plist).toContain('the-map-key');

@@ -14,7 +14,8 @@ export function scratch() {
 
 /** Runs a command as a person would, outside any test. Resolves to its output. */
 export async function run(cwd: string, [command, ...args], settings = {}) {
-  const own = /^(NODE_ENV|VITEST.*|npm_(config_local_prefix|command))$/;
+  const own =
+    /^(NODE_ENV|INIT_CWD|VITEST.*|npm_(config_local_prefix|command))$/;
   const env = Object.entries(process.env).filter(([name]) => !own.test(name));
   const { stdout } = await promisify(execFile)(command, args, {
     cwd,
