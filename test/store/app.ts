@@ -3,9 +3,12 @@ import { type Call, httpTransport } from '@/services/api-transport';
 import { create } from '@/store/edits';
 import { createStore } from '@/store/store';
 import { MINUTE_MS, toIso } from '@roundbrush/core/time/calendar';
+import { copyDatabase } from '@roundbrush/server/models/copy';
+import { connectSqlite } from '@roundbrush/server/models/database';
+import { migrate } from '@roundbrush/server/models/migrations/index';
 import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { Hardware, standInDevice } from '../stand-ins/phone';
 import { type StandIn, startStandIn } from '../stand-ins/server';
 
@@ -62,6 +65,25 @@ export async function signedIn(login?: ReturnType<typeof newLogin>) {
   const app = { ...(await launch()), login: login ?? newLogin() };
   await (login ? app.signIn : app.signUp)(app.login);
   await app.sync();
+  return app;
+}
+
+/** Backs the server up. Resolves to the way to restore it. */
+export async function backUp() {
+  const backup = connectSqlite(':memory:');
+  onTestFinished(() => backup.destroy());
+  await migrate(backup);
+  await copyDatabase(server.db, backup);
+  return () => copyDatabase(backup, server.db);
+}
+
+/** Starts the app anew, with a signal that is gone as soon as it sends writes. */
+export async function pullOnly({ hardware }) {
+  const app = await launch(hardware, {
+    online: ({ body }) => !body?.writes.length,
+  });
+  await app.sync();
+  app.network.online = true;
   return app;
 }
 

@@ -1,14 +1,11 @@
 import { remove, update } from '@/store/edits';
-import { copyDatabase } from '@roundbrush/server/models/copy';
-import { connectSqlite } from '@roundbrush/server/models/database';
-import { migrate } from '@roundbrush/server/models/migrations/index';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
-  launch,
+  backUp,
   newClient,
   newPayment,
   newVisit,
-  server,
+  pullOnly,
   signedIn,
 } from './app';
 
@@ -23,25 +20,6 @@ async function withDouble() {
     await one.sync();
   }
   return { one, two: await signedIn(one.login), kept, double, merge };
-}
-
-/** Resolves to the way back to this moment. */
-async function backUp() {
-  const backup = connectSqlite(':memory:');
-  onTestFinished(() => backup.destroy());
-  await migrate(backup);
-  await copyDatabase(server.db, backup);
-  return () => copyDatabase(backup, server.db);
-}
-
-/** Starts the app anew, with a signal that is gone as soon as it sends writes. */
-async function pullOnly({ hardware }) {
-  const app = await launch(hardware, {
-    online: ({ body }) => !body?.writes.length,
-  });
-  await app.sync();
-  app.network.online = true;
-  return app;
 }
 
 const ownersIn = (app, table) =>

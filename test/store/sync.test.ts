@@ -3,7 +3,15 @@ import { limits } from '@roundbrush/core/limits';
 import { DAY_MS } from '@roundbrush/core/time/calendar';
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
-import { launch, newClient, newProfile, newVisit, signedIn } from './app';
+import {
+  backUp,
+  launch,
+  newClient,
+  newProfile,
+  newVisit,
+  pullOnly,
+  signedIn,
+} from './app';
 
 afterEach(() => void vi.useRealTimers());
 
@@ -94,6 +102,27 @@ test('a refused write is set aside, the rest go on, and a leg raises no fuss', a
   });
   await two.store.opened().refusals.discard(two.status().refusals[0]);
   expect(two.status().refused).toBe(0);
+});
+
+test('an offer that is still waiting outlasts a second restore', async () => {
+  const { one, two, edit, reconnect } = await twoPhones();
+  const restore = await backUp();
+  await edit(one, { phone: '1' });
+  await reconnect(one);
+  await restore();
+  vi.setSystemTime(Date.now() + 600_000);
+  await edit(two, { preferences: 'Tea' });
+  await reconnect(two);
+
+  const restoreAgain = await backUp();
+  await two.save(newProfile());
+  await two.sync();
+  await pullOnly(one);
+  await restoreAgain();
+  await (await launch(one.hardware)).sync();
+  expect((await signedIn(one.login)).diary().rows('clients')).toMatchObject([
+    { phone: '1', preferences: 'Tea' },
+  ]);
 });
 
 test('a large import goes in batches within the limits, one at a time, with progress', async () => {
