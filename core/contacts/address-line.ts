@@ -6,6 +6,13 @@ import { distinct, tidyValue } from './tidy';
 
 const postcodeLast = ['GB', 'IE', 'US', 'CA', 'AU', 'NZ', 'ZA', 'IN'];
 
+// Where postcodes have five digits and may start with a zero.
+const ownNames: Record<string, RegExp> = {
+  DE: /^(de?|deutschland|germany)?$/i,
+  FR: /^(fr?|france)?$/i,
+  US: /^(usa?|united states.*)?$/i,
+};
+
 const oneLine = (text = '') =>
   text
     .split('\n')
@@ -13,11 +20,20 @@ const oneLine = (text = '') =>
     .filter(Boolean)
     .join(', ');
 
+/** With the zero that a spreadsheet dropped, unless the address is abroad. */
+function postcodeOf(address: RawAddress, home: Country) {
+  const postcode = plainDigits(oneLine(address.postcode).normalize('NFKC'));
+  const lostZero =
+    /^\d{4}$/.test(postcode) &&
+    ownNames[home ?? '']?.test(oneLine(address.country));
+  return lostZero ? `0${postcode}` : postcode;
+}
+
 function addressLine(address: RawAddress, home: Country) {
   const street = oneLine(address.street);
   const town = oneLine(address.town);
   const region = oneLine(address.region);
-  const postcode = plainDigits(oneLine(address.postcode).normalize('NFKC'));
+  const postcode = postcodeOf(address, home);
   const townFirst =
     postcodeLast.includes(home ?? '') || /^[A-Z]{1,2}\d/.test(postcode);
   const locality = townFirst

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { fullName } from '../clients/name';
 import type { Client } from '../records/types';
 import type { ContactDraft } from './draft';
-import { MAIN_NUMBER } from './headings';
+import { MAIN_NUMBER, OWN_NOTES } from './headings';
 import { ACCESS_NOTES, PRODUCT_ID } from './vcard';
 import { mapWork, type Work } from './work';
 
@@ -60,7 +60,7 @@ export function* exportCsv(clients: readonly Exported[]): Work<string> {
   const others = Array.from({ length }, (_, at) => at);
   const headings = csvLine([
     ...['First name', 'Last name', MAIN_NUMBER],
-    ...['E-mail', 'Address', 'Access notes', 'Preferences', 'Tags'],
+    ...['E-mail', 'Address', 'Access notes', OWN_NOTES, 'Tags'],
     ...others.flatMap((at) => [
       `Phone ${at + 2} - Label`,
       `Phone ${at + 2} - Value`,

@@ -6,7 +6,7 @@ const kinds = {
   Fax: 'fax telefax telecopie homefax workfax otherfax faxhome faxwork',
   Pager: 'pager',
   Mobile:
-    'mobile mob mobil cell cellphone cellular cellulaire iphone portable natel handy handynummer natelnummer mobiltelefon mobilnummer gsm whatsapp',
+    'mobile mob mobil cell cellphone cellular cellulaire iphone portable natel handy handynummer natelnummer mobiltelefon mobilnummer gsm sms whatsapp',
   Home: 'home landline evening night personal private privat prive privee domicile fixe maison personnel personnelle perso festnetz',
   Work: 'work business office company day daytime bureau travail pro professionnel professionnelle societe geschaftlich geschaft dienstlich arbeit buro firma',
   Other: 'other autre weitere weiterer weiteres andere sonstige',

@@ -3,6 +3,7 @@ import {
   column,
   knownHeadings,
   readHeading,
+  readPhoneHeading,
   type Role,
   TOP_ROWS,
 } from './headings';
@@ -137,8 +138,15 @@ const nameRoles: Role[] = ['firstName', 'lastName', 'fullName', 'lastFirst'];
 export const hasNames = (columns: readonly Column[]) =>
   columns.some(({ role }) => nameRoles.includes(role));
 
-/** Settles the headings whose meaning depends on the rest of the table. */
-function inContext(columns: Column[], seen: Role[]): Column[] {
+/** Reads the headings, some of which depend on the rest of the table. */
+function columnsOf(headings: string[], seen: Role[]): Column[] {
+  const length = Math.max(headings.length, seen.length);
+  const names = Array.from({ length }, (_, at) => headings[at] ?? '');
+  const columns = names.map(readHeading);
+  const isStreet = (other?: Column) =>
+    other?.role === 'street' || other?.role === 'address';
+  const isForPost = (at: number) => /^(postal|mailing)/i.test(names[at] ?? '');
+  const hasHome = columns.some((own, at) => isStreet(own) && !isForPost(at));
   const has = (role: Role) => columns.some((other) => other.role === role);
   return columns.map((own, at) => {
     // "Name" beside "Vorname" is the last name, and beside "Surname" the first.
@@ -154,9 +162,13 @@ function inContext(columns: Column[], seen: Role[]): Column[] {
     if (own.role === 'phone' && own.label === 'Home' && content === 'address') {
       return has('address') || has('street') ? own : column('address');
     }
-    const besideStreet = [columns[at - 1], columns[at + 1]].some(
-      (other) => other?.role === 'street' || other?.role === 'address',
-    );
+    if (['skip', 'namedNote'].includes(own.role) && content === 'phone') {
+      return readPhoneHeading(names[at] ?? '') ?? own;
+    }
+    if (isStreet(own) && isForPost(at) && hasHome) {
+      return { ...own, label: 'Other' };
+    }
+    const besideStreet = [columns[at - 1], columns[at + 1]].some(isStreet);
     return own.role === 'houseNumber' && !besideStreet ? column('skip') : own;
   });
 }
@@ -193,11 +205,7 @@ export function guessLayout(rows: readonly TableRow[]): Layout {
   const start = findTop(rows);
   const headings = headingsOf(rows, start);
   const seen = samplesOf(bodyOf(rows, start), SAMPLE_ROWS).map(guessRole);
-  const length = Math.max(headings.length, seen.length);
-  const columns = inContext(
-    Array.from({ length }, (_, at) => readHeading(headings[at] ?? '')),
-    seen,
-  );
+  const columns = columnsOf(headings, seen);
 
   const guessed = !hasNames(columns);
   if (guessed) guessNames(columns, seen);

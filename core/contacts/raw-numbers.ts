@@ -1,7 +1,7 @@
 import { isPersonalLabel, plainLabel } from './labels';
 import { type Country, type PhoneReading, readPhone } from './phone';
 import type { RawPhone } from './raw-contact';
-import { isScientific, plainDigits } from './spreadsheet-digits';
+import { hasLostDigits, plainDigits } from './spreadsheet-digits';
 import { tidyValue } from './tidy';
 
 export interface LabelledNumber extends PhoneReading {
@@ -24,12 +24,14 @@ const numbersIn = (cell: string) =>
     .map(tidyValue)
     .flatMap((part) => splitOn(part, /[;,|]| (?:\/|or|ou|oder|&) /))
     .flatMap((part) => splitOn(part, /\//))
+    // Only a label may stand between two: "… (home) …", "Home: … Mobile: …".
+    .flatMap((part) => splitOn(part, /(?<=[a-z]\)) |(?<=\d) (?=[a-z]+:)/i))
     .map((part) => part.trim())
     .filter(Boolean);
 
 function readNumber(text: string, country: Country) {
-  const plain = plainDigits(text);
-  if (isScientific(plain)) {
+  const plain = plainDigits(text.replace(/^O(?=\d)/i, '0'));
+  if (hasLostDigits(plain)) {
     const doubt =
       'A spreadsheet wrote this number in scientific notation, which lost digits';
     return { stored: plain, doubt, mobile: false, remark: '' };
@@ -84,7 +86,7 @@ export const looksLikeNumber = (cell: string) =>
     .map(plainDigits)
     .some(
       (text) =>
-        isScientific(text) ||
+        hasLostDigits(text) ||
         (/^[+(\d][\d ()./+-]{6,22}$/.test(text) &&
           digitCount(text) >= MIN_DIGITS &&
           !/^(\d\d?[./-]\d\d?[./-]\d{4}|\d{4}[./-]\d\d[./-]\d\d)$/.test(text)),

@@ -1,7 +1,9 @@
 const scientific = /^\+?(\d)(?:[.,](\d+))?E\+?(\d{1,2})$/i;
 const amount = /^(\+?\d+|[1-9]\d{0,2}([,.'’ ])\d{3}(?:\2\d{3})*)(?:[.,]00?)?$/;
 
-export const isScientific = (text: string) => scientific.test(text);
+/** "4.47911E+11", or the "447911000000" that it becomes when saved again. */
+export const hasLostDigits = (text: string) =>
+  scientific.test(text) || /^[1-9]\d{5}0{5,7}$/.test(text);
 
 /**
  * Undoes what a spreadsheet does to digits that it takes for an amount: "9,490",
