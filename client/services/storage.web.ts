@@ -13,6 +13,10 @@ const STORE_NAME = 'diaries';
 const database = createStore('roundbrush', STORE_NAME);
 const otherTabs = new BroadcastChannel('roundbrush-diaries');
 
+// Opens while the app is still starting. If it fails, the first read tries again.
+const openEarly = async () => database('readonly', () => {});
+openEarly().catch(() => {});
+
 // By default a transaction completes before the system has written it out.
 const durableTransaction = () =>
   database('readonly', ({ transaction: { db } }) =>
