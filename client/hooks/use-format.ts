@@ -9,8 +9,7 @@ const formats = new Map<string, Format>();
 export function formatFor(timeZone: string, currency: string) {
   const key = `${timeZone} ${currency}`;
   if (!formats.has(key)) {
-    const { locale } = device;
-    const uses24Hours = device.uses24Hours ?? true;
+    const { locale, uses24Hours } = device;
     formats.set(key, createFormat({ locale, uses24Hours, timeZone, currency }));
   }
   return formats.get(key)!;

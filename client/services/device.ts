@@ -9,5 +9,10 @@ export const device = {
   country: locale.regionCode,
   currency: locale.currencyCode,
   timeZone: calendar.timeZone,
-  uses24Hours: calendar.uses24hourClock,
+  // A browser does not tell the phone's own switch, only its language.
+  uses24Hours:
+    calendar.uses24hourClock ??
+    !new Intl.DateTimeFormat(locale.languageTag, {
+      hour: 'numeric',
+    }).resolvedOptions().hour12,
 };

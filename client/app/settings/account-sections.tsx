@@ -2,14 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { RowsCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { syncSummary } from '@/components/sync-summary';
 import { useSignOut } from '@/hooks/business/use-sign-out';
 import { useAccount } from '@/hooks/use-account';
 import { useExportData } from '@/hooks/use-export-data';
+import { useSyncState } from '@/hooks/use-sync-state';
+
+function SyncRow() {
+  const navigation = useNavigation();
+  const { icon, tone, title } = syncSummary(useSyncState());
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title="Sync"
+      detail={title}
+      onPress={() => navigation.navigate('SyncStatus')}
+    />
+  );
+}
 
 export function AccountSections() {
   const navigation = useNavigation();
@@ -20,11 +35,7 @@ export function AccountSections() {
     <>
       <Section title="Your data">
         <RowsCard>
-          <ListRow
-            icon={RefreshCw}
-            title="Sync"
-            onPress={() => navigation.navigate('SyncStatus')}
-          />
+          <SyncRow />
           <ListRow
             icon={Download}
             title="Export my data"

@@ -44,7 +44,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
             icon={House}
             tone={homePlaced ? 'accent' : 'warning'}
             title="Home base and buffer"
-            detail={`${homePlaced ? profile.baseAddress : 'Fix address'} · ${profile.bufferMin} min`}
+            detail={`${homePlaced ? profile.baseAddress : 'Fix address'} · ${profile.bufferMin}\u00a0min`}
             onPress={() => navigation.navigate('HomeBase')}
           />
           <ListRow

@@ -21,7 +21,7 @@ import { useTermsText } from '@/hooks/clients/use-terms-text';
 import { useFormat } from '@/hooks/use-format';
 import { useProfile } from '@/hooks/use-records';
 import { partNames } from '../form/suited-times';
-import { Fact } from './fact';
+import { RecordLine } from './record-line';
 
 interface Props {
   client: Fields<'clients'>;
@@ -59,10 +59,10 @@ export function ClientFacts({ client, onFixAddress }: Props) {
   return (
     <RowsCard>
       {phones.length === 0 && (
-        <Fact icon={Phone} label="Phone" warning="No number yet" />
+        <RecordLine icon={Phone} label="Phone" warning="No number yet" />
       )}
       {phones.map(({ label, number }, index) => (
-        <Fact
+        <RecordLine
           key={index}
           icon={Phone}
           label={label || 'Other number'}
@@ -75,9 +75,9 @@ export function ClientFacts({ client, onFixAddress }: Props) {
         />
       ))}
       {client.email ? (
-        <Fact icon={Mail} label="E-mail" value={client.email} />
+        <RecordLine icon={Mail} label="E-mail" value={client.email} />
       ) : null}
-      <Fact
+      <RecordLine
         icon={MapPin}
         label="Address"
         value={client.address}
@@ -89,12 +89,12 @@ export function ClientFacts({ client, onFixAddress }: Props) {
         }
       />
       {notes.map((note) => (
-        <Fact key={note.label} {...note} />
+        <RecordLine key={note.label} {...note} />
       ))}
       {client.tags.length > 0 && (
-        <Fact icon={Tag} label="Allergies and tags">
+        <RecordLine icon={Tag} label="Allergies and tags">
           <Tags tags={client.tags} />
-        </Fact>
+        </RecordLine>
       )}
     </RowsCard>
   );

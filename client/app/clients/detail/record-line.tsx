@@ -17,7 +17,14 @@ interface Props {
 }
 
 /** One labelled line of a client's record. */
-export function Fact({ icon, label, value, warning, children, below }: Props) {
+export function RecordLine({
+  icon,
+  label,
+  value,
+  warning,
+  children,
+  below,
+}: Props) {
   const styles = useStyles();
   return (
     <Column gap={8} style={styles.fact}>
