@@ -14,6 +14,7 @@ import { Row } from '@/components/layout';
 import { Screen, ScrollBody } from '@/components/screen';
 import { useSetup } from '@/hooks/business/use-setup';
 import { useSignOut } from '@/hooks/business/use-sign-out';
+import { useMapInfoKeeper } from '@/hooks/use-map-info';
 import { useStyles } from './setup-styles';
 
 const steps = [
@@ -35,6 +36,7 @@ export function Setup() {
   const [step, setStep] = useState(0);
   const [refusedStep, setRefusedStep] = useState<number>();
   const last = step === steps.length - 1;
+  useMapInfoKeeper();
 
   const problem = [
     profileFields.shape.name.safeParse(draft.name).error?.issues[0]?.message,
