@@ -49,8 +49,11 @@ export function SetByHand({ start, onPoint }: SetByHandProps) {
           setText(next);
           setError(undefined);
           // A paste arrives whole, and needs no further tap.
-          if (next.length > text.length + 5) apply(next);
+          if (next.length > 5 && Math.abs(next.length - text.length) !== 1) {
+            apply(next);
+          }
         }}
+        onBlur={() => text && apply(text)}
         onSubmitEditing={() => apply(text)}
         end={
           text ? (
