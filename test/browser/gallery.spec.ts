@@ -1,36 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
 import {
+  addPhoto,
   cameraJpeg,
+  filesOf,
   gpsTagsOf,
   openClientTab,
   photograph,
   regularClient,
 } from './support/visits';
-
-/** The paths of the photo files in this browser. */
-const filesOf = ({ page }) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise(
-        (resolve) => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await result(indexedDB.open('roundbrush-photos'));
-    return result(
-      database.transaction('files').objectStore('files').getAllKeys(),
-    );
-  });
-
-async function addPhoto(app, caption, jpeg?) {
-  await photograph(
-    app,
-    'Add photo',
-    jpeg ?? (await cameraJpeg(app.page, caption.length * 7)),
-  );
-  await app.field('Caption').fill(caption);
-  await app.tap('Save photo');
-  await expect(app.button(new RegExp(`^Photo, ${caption}`))).toBeVisible();
-}
 
 test.beforeEach(async ({ app, business }) => {
   await regularClient(business);

@@ -1,5 +1,5 @@
 import piexif from 'piexifjs';
-import { at, places } from './fixtures';
+import { at, expect, places } from './fixtures';
 
 /** A regular client, and ways to add her records. A cut costs £40.00. */
 export async function regularClient(business, fields = {}) {
@@ -76,4 +76,28 @@ export async function photograph(app, button = 'Add photo', jpeg?: Buffer) {
   await (
     await chooser
   ).setFiles({ name: 'shot.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** The paths of the photo files in this browser. */
+export const filesOf = ({ page }) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise(
+        (resolve) => (request.onsuccess = () => resolve(request.result)),
+      );
+    const database = await result(indexedDB.open('roundbrush-photos'));
+    return result(
+      database.transaction('files').objectStore('files').getAllKeys(),
+    );
+  });
+
+export async function addPhoto(app, caption, jpeg?) {
+  await photograph(
+    app,
+    'Add photo',
+    jpeg ?? (await cameraJpeg(app.page, caption.length * 7)),
+  );
+  await app.field('Caption').fill(caption);
+  await app.tap('Save photo');
+  await expect(app.button(new RegExp(`^Photo, ${caption}`))).toBeVisible();
 }
