@@ -18,6 +18,7 @@ const untranspiled = [
 
 const on = (displayName, preset, files) => ({
   displayName,
+  clearMocks: true,
   preset,
   testMatch: [files],
   transform: {
@@ -30,6 +31,6 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     on('iOS', 'jest-expo', '**/*.native.test.{ts,tsx}'),
-    on('Android', 'jest-expo/android', '**/app.native.test.tsx'),
+    on('Android', 'jest-expo/android', '**/{app,links}.native.test.{ts,tsx}'),
   ],
 };
