@@ -73,6 +73,14 @@ test('the letter index jumps through a long list', async ({
     .role('slider', 'Letter index')
     .click({ position: { x: 30, y: 18.5 * 20 } });
   await expect(app.text('Ada Sarrow')).toBeInViewport();
+
+  // Under another screen, the list keeps its place and draws no more of itself.
+  await app.tap(/^Ada Sarrow/);
+  await app.tab('History');
+  expect(await app.page.getByTestId('client-row').count()).toBeLessThan(35);
+  await app.tap('Back');
+  await expect(app.text('Ada Sarrow')).toBeInViewport();
+
   await app.field('Search by name or phone').fill('ada');
   await expect(app.text('Ada Aarrow')).toBeInViewport();
 });

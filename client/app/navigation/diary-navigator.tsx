@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMapInfoKeeper } from '@/hooks/use-map-info';
+import { presentation, screenLayout } from './covering';
 import { flows } from './flows';
 import { TabBar, tabIcons } from './tab-bar';
 
@@ -11,7 +12,11 @@ const screens = flows.flatMap((flow) => Object.entries(flow.screens));
 const options = { headerShown: false };
 
 const Tabs = () => (
-  <Tab.Navigator screenOptions={options} tabBar={(bar) => <TabBar {...bar} />}>
+  <Tab.Navigator
+    screenOptions={options}
+    screenLayout={screenLayout}
+    tabBar={(bar) => <TabBar {...bar} />}
+  >
     {screens
       .filter(([name]) => name in tabIcons)
       .map(([name, load]) => (
@@ -28,7 +33,10 @@ function MapInfoKeeper() {
 /** The app once it is set up: the tabs, the screens above them, the keepers. */
 export const DiaryNavigator = () => (
   <>
-    <Stack.Navigator screenOptions={options}>
+    <Stack.Navigator
+      screenOptions={{ ...options, presentation }}
+      screenLayout={screenLayout}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       {screens
         .filter(([name]) => !(name in tabIcons))
