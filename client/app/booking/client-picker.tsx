@@ -9,9 +9,13 @@ import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
-import { useClientChoices } from '@/hooks/booking/use-client-choices';
-import { useStyles } from './booking-styles';
+import {
+  type ClientChoice,
+  useClientChoices,
+} from '@/hooks/booking/use-client-choices';
 import { useWording } from '@/hooks/booking/use-wording';
+import { useSearchList } from '@/hooks/use-search-list';
+import { useStyles } from './booking-styles';
 
 interface Props {
   title: string;
@@ -45,6 +49,7 @@ export function ClientPicker({
   const styles = useStyles();
   const words = useWording();
   const choices = useClientChoices(query, address, takenIds);
+  const list = useSearchList<ClientChoice>(query);
   const typed = query.trim();
 
   function submit() {
@@ -73,13 +78,9 @@ export function ClientPicker({
       }
     >
       <FlashList
+        {...list}
         data={choices}
-        keyExtractor={(choice) =>
-          choice.kind === 'client' ? choice.client.id : choice.group
-        }
         getItemType={(choice) => choice.kind}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <RowsCard>

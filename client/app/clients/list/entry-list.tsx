@@ -1,18 +1,13 @@
 import { type Entry, letterStarts } from '@roundbrush/core/clients/directory';
 import type { Client } from '@roundbrush/core/records/types';
 import { count } from '@roundbrush/core/text/format';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { ClientRow } from '@/components/client-row';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
+import { useSearchList } from '@/hooks/use-search-list';
 import { useStyles } from '../client-list-styles';
 import { LetterIndex } from './letter-index';
 
@@ -28,9 +23,6 @@ interface Props {
 
 /** A shorter list is read at a glance, and needs no letters. */
 const LETTERS_FROM = 12;
-const DRAW_AHEAD = 300;
-const screenfulAtOnce = { initialDrawBatchSize: 10 };
-const keepOffset = { disabled: true };
 
 /** Clients from A to Z, in a card for each letter. */
 export function EntryList({
@@ -42,20 +34,12 @@ export function EntryList({
   empty,
 }: Props) {
   const styles = useStyles();
-  const list = useRef<FlashListRef<Entry<Client>>>(null);
+  const list = useSearchList<Entry<Client>>(`${filter} ${query}`);
   const lettered = query === '' && entries.length >= LETTERS_FROM;
   const starts = useMemo(
     () => (lettered ? letterStarts(entries) : []),
     [entries, lettered],
   );
-  const view = `${filter} ${query}`;
-  // Rows out of sight would triple the work of a keystroke, so they wait for a scroll.
-  const [scrolledView, setScrolledView] = useState<string>();
-
-  useLayoutEffect(() => {
-    if (scrolledView === undefined || scrolledView === view) return;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [view, scrolledView]);
 
   function renderItem({ item, index }: { item: Entry<Client>; index: number }) {
     const apart = (other?: Entry<Client>) =>
@@ -79,16 +63,9 @@ export function EntryList({
   return (
     <Column grow>
       <FlashList
-        ref={list}
+        {...list}
         data={entries}
         renderItem={renderItem}
-        drawDistance={scrolledView === view ? DRAW_AHEAD : 0}
-        onScroll={({ nativeEvent }) => {
-          if (nativeEvent.contentOffset.y > 0) setScrolledView(view);
-        }}
-        overrideProps={screenfulAtOnce}
-        maintainVisibleContentPosition={keepOffset}
-        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!lettered}
         contentContainerStyle={[styles.list, lettered && styles.indexed]}
         ListHeaderComponent={header}
@@ -105,7 +82,7 @@ export function EntryList({
         <LetterIndex
           starts={starts}
           onJump={(index) =>
-            list.current?.scrollToIndex({ index, animated: false })
+            list.ref.current?.scrollToIndex({ index, animated: false })
           }
         />
       )}
