@@ -29,6 +29,8 @@ export interface RowMeta {
   createdAt: string;
   /** The time of the last edit. */
   updatedAt: string;
+  /** On an edited row: when each field last changed. Only the server reads it. */
+  versions?: Record<string, number>;
 }
 
 export type Row<T extends TableName = TableName> = RowMeta & Fields<T>;

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { validateFields } from '../records/validate';
-import { firstVersion, mergeCopy, mergeEdit, serverTime } from './merge';
+import {
+  copyOf,
+  firstVersion,
+  mergeCopy,
+  mergeEdit,
+  serverTime,
+  versionsOf,
+} from './merge';
 
 const rowOf = (table, fields) =>
   firstVersion(validateFields(table, fields).value, 0);
@@ -184,7 +191,9 @@ describe('mergeCopy', () => {
     });
   const lostAt = 5000;
   const offer = (row, copies) =>
-    copies.reduce((sum, copy) => mergeCopy('clients', sum, copy, lostAt), row);
+    copies
+      .map((copy) => copyOf(copy.fields, copy.updatedAt, versionsOf(copy)))
+      .reduce((sum, copy) => mergeCopy('clients', sum, copy, lostAt), row);
 
   test('the latest copy wins, in any order', () => {
     fc.assert(
@@ -192,6 +201,19 @@ describe('mergeCopy', () => {
         expect(offer(backup, copies).fields).toEqual(newest.fields);
       }),
       { numRuns: 500 },
+    );
+  });
+
+  test('an edit made between two restores undoes no other field', () => {
+    fc.assert(
+      fc.property(restored, ({ backup, copies, newest }) => {
+        const fields = { accessNotes: 'Side door' };
+        const { row } = apply(backup, { fields, edited: 9000, arrived: 9000 });
+        expect(offer(backup, [row, ...copies]).fields).toEqual({
+          ...newest.fields,
+          ...fields,
+        });
+      }),
     );
   });
 

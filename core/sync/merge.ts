@@ -8,7 +8,7 @@ export type Values = Record<string, unknown>;
 export interface FieldTimes {
   /** The edit was made. Decides conflicts. */
   edited: number;
-  /** The row's `updatedAt` right after it. Orders whole copies of the row. */
+  /** The row's `updatedAt` right after it. Orders copies of the field. */
   version: number;
   /** The edit reached the server. Absent if the field came with a whole row. */
   arrived?: number;
@@ -167,37 +167,55 @@ export function mergeEdit(
   return { ok: true, value: { row, outcome } };
 }
 
+/** What a copy of an edited row must carry, to be weighed field by field. */
+export const versionsOf = ({ times }: Versioned) =>
+  Object.keys(times).length > 1
+    ? Object.fromEntries(
+        Object.entries(times).map(([field, { version }]) => [field, version]),
+      )
+    : undefined;
+
+/** A row as a phone offers it back. No field is newer than the row. */
+export function copyOf(
+  fields: Values,
+  updatedAt: number,
+  versions: Record<string, number> = {},
+) {
+  const copy = firstVersion(fields, updatedAt);
+  for (const field of ['*', ...Object.keys(fields)]) {
+    if (versions[field] === undefined) continue;
+    const version = Math.min(versions[field], updatedAt);
+    copy.times[field] = { edited: version, version };
+  }
+  return copy;
+}
+
 /**
  * Takes back what a restore from backup lost, from a phone's copy of the row.
- * The newer copy wins, except over edits that arrived after `lostAt`, a moment
+ * The newer field wins, except over edits that arrived after `lostAt`, a moment
  * between the backup and the restore: no copy from before can know of those.
  */
 export function mergeCopy(
   table: TableName,
   stored: Versioned,
-  copy: Pick<Versioned, 'fields' | 'updatedAt'>,
+  copy: Versioned,
   lostAt: number,
 ): Versioned {
-  const version = copy.updatedAt;
   const newer = groupsOf(table)
     .filter(
       (group) =>
-        latest(stored, group, 'version') < version &&
+        latest(stored, group, 'version') < latest(copy, group, 'version') &&
         latest(stored, group, 'arrived') <= lostAt,
     )
     .flat();
-  const changes = differing(newer, stored.fields, copy.fields);
-  if (changes.length === 0 && version <= stored.updatedAt) return stored;
+  if (newer.length === 0 && copy.updatedAt <= stored.updatedAt) return stored;
 
   const fields = { ...stored.fields };
   const times = { ...stored.times };
   for (const field of newer) {
     fields[field] = copy.fields[field];
-    const { edited } = timesOf(stored, field);
-    times[field] = {
-      edited: changes.includes(field) ? version : edited,
-      version,
-    };
+    times[field] = timesOf(copy, field);
   }
-  return { fields, times, updatedAt: Math.max(version, stored.updatedAt) };
+  const updatedAt = Math.max(copy.updatedAt, stored.updatedAt);
+  return { fields, times, updatedAt };
 }

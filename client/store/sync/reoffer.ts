@@ -23,12 +23,11 @@ export function afterRestore(view: View, stored: Stored, device: Device) {
   const queued = [...itemsOf(stored.lists.queue)];
   // Offers still waiting from an earlier restore were once confirmed too.
   const confirmed = view.overServer();
-  // A newer row hides an offer here, but the server weighs them field by field.
-  const hidden: QueuedWrite[] = [];
+  // An offer and a row may each hold newer fields, so the server gets both.
+  const rivals: QueuedWrite[] = [];
   for (const write of queued.filter(({ reoffer }) => reoffer)) {
     const row = confirmed.tables[write.table].get(write.id);
-    if (write.kind === 'put' && isLive(row) && row.updatedAt >= write.updatedAt)
-      hidden.push(write);
+    if (write.kind === 'put' && isLive(row)) rivals.push(write);
     else confirmed.apply(write);
   }
 
@@ -60,7 +59,7 @@ export function afterRestore(view: View, stored: Stored, device: Device) {
   }
   for (const write of puts) write.record = recordName(confirmed, write);
   const unsent = queued.filter((write) => !write.reoffer);
-  const queue = appended([], [...puts, ...hidden, ...deletes, ...unsent]);
+  const queue = appended([], [...puts, ...rivals, ...deletes, ...unsent]);
   return withProgress(withLists(stored, { queue, 'travel-legs': [] }), {
     cursor: null,
     complete: false,

@@ -4,7 +4,7 @@ import {
   type TableName,
   type Tombstone,
 } from '@roundbrush/core/records/tables';
-import type { Versioned } from '@roundbrush/core/sync/merge';
+import { type Versioned, versionsOf } from '@roundbrush/core/sync/merge';
 import type { RecordRow } from '../../models/schema';
 
 export interface Target {
@@ -56,6 +56,7 @@ export function toBody(entry: Entry, userId: string): Row | Tombstone {
     ...entry.row.fields,
     createdAt: entry.createdAt,
     updatedAt: new Date(entry.row.updatedAt).toISOString(),
+    versions: versionsOf(entry.row),
   } as Row;
 }
 

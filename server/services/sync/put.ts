@@ -6,13 +6,14 @@ import {
   validateFields,
 } from '@roundbrush/core/records/validate';
 import {
-  firstVersion,
+  copyOf,
   mergeCopy,
   mergeEdit,
   type Outcome,
   type Values,
   type Versioned,
 } from '@roundbrush/core/sync/merge';
+import { z } from 'zod';
 import { invalid, Problem } from '../../problem';
 import { referencesFrom } from './entry';
 import type { WorkingSet } from './working-set';
@@ -30,6 +31,8 @@ function valid<Value>(checked: Checked<Value>) {
   return checked.value;
 }
 
+const versions = z.record(z.string(), z.int().min(0)).catch({});
+
 function merge(
   stored: Versioned | undefined,
   write: PutWrite,
@@ -40,7 +43,11 @@ function merge(
     const edit = { fields: write.fields, previous, edited, arrived };
     return valid(mergeEdit(table, stored, edit));
   }
-  const sent = firstVersion(valid(validateFields(table, write.fields)), edited);
+  const sent = copyOf(
+    valid(validateFields(table, write.fields)),
+    edited,
+    write.reoffer ? versions.parse(write.fields.versions ?? {}) : {},
+  );
   return {
     row: stored ? mergeCopy(table, stored, sent, lostAt) : sent,
     outcome: 'stored',
