@@ -1,6 +1,6 @@
-// In a browser the stack takes away the size of a screen under an opaque one.
-// FlashList then loses its place, and draws every row in search of a screenful.
-// So a covered screen keeps its layout, and is only hidden.
+// On the web, native-stack sets `display: none` on a screen below an opaque one.
+// FlashList then measures zero-height rows, resets its scroll offset and renders
+// every row. `visibility: hidden` preserves the layout of an unfocused screen.
 import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, PropsWithChildren } from 'react';
 
@@ -9,11 +9,9 @@ export const presentation = 'transparentModal';
 const fill: CSSProperties = { display: 'flex', position: 'absolute', inset: 0 };
 
 function Coverable({ children }: PropsWithChildren) {
-  const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
+  const visibility = useIsFocused() ? 'visible' : 'hidden';
   return (
-    <div style={{ ...fill, contain: 'strict', contentVisibility }}>
-      {children}
-    </div>
+    <div style={{ ...fill, contain: 'strict', visibility }}>{children}</div>
   );
 }
 
