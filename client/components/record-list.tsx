@@ -46,6 +46,9 @@ export function RecordList<Item extends { id: string }>({
   return (
     <View style={styles.fill}>
       <FlashList
+        // FlashList mounts a prepended item as its last child. Remounting keeps
+        // the screen reader's order equal to `data` and resets the scroll offset.
+        key={list.data?.[0]?.id}
         {...list}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => cell(render(item))}
