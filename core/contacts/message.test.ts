@@ -129,3 +129,21 @@ test('any text is read, and no name or address is made up', () => {
     { numRuns: 500 },
   );
 });
+
+test('a door code is extracted into accessNotes', () => {
+  const draft = readMessage('27 Weir Lane, door code 4821', 'GB');
+  expect(draft.accessNotes).toBe('door code 4821');
+});
+
+test('the sender of a copied chat message is used as the name', () => {
+  const message = '[12/01/2027, 09:14] Ada Whitlock: Are you free on Friday?';
+  expect(readMessage(message, 'GB')).toMatchObject({
+    firstName: 'Ada',
+    lastName: 'Whitlock',
+  });
+});
+
+test('the address in a To header is ignored', () => {
+  const message = 'From: Ada Whitlock <ada@example.org>\nTo: robin@example.org';
+  expect(readMessage(message, 'GB').email).toBe('ada@example.org');
+});
