@@ -1,13 +1,15 @@
 import { count } from '@roundbrush/core/text/format';
 import { confirm } from '../feedback';
 import { useAccount } from '../use-account';
-import { useSyncState } from '../use-sync-state';
+import { useStore } from '../use-store';
 
 /** Signs out after asking, since signing in again needs a connection. */
 export function useSignOut() {
   const { signOut } = useAccount();
-  const { waiting } = useSyncState();
+  const { state } = useStore();
   return async () => {
+    // Read on press: a subscription would re-render Settings on every sync update.
+    const { waiting } = state.getState().sync;
     const agreed = await confirm({
       title: 'Sign out?',
       text:
