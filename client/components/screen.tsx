@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -18,7 +18,6 @@ import { Text } from './text';
 
 interface BodyProps extends ScrollViewProps {
   gap?: number;
-  ref?: Ref<ScrollView>;
 }
 
 /** Scrolling content with the page's gutters. */

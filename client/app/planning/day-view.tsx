@@ -7,8 +7,8 @@ import {
 import type { Span } from '@roundbrush/core/time/zone';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapIcon from 'lucide-react-native/icons/map';
-import { Fragment, useEffect, useRef } from 'react';
-import { type ScrollView, useWindowDimensions } from 'react-native';
+import { Fragment } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ScrollBody } from '@/components/screen';
@@ -64,13 +64,9 @@ export function DayView({ plan, updated }: Props) {
   const rows = agendaOf(plan);
   const roundEnds = rows.findIndex((row) => row.kind === 'home');
 
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [date]);
-
   return (
-    <ScrollBody ref={scroller} gap={0}>
+    // The key resets the scroll offset when `date` changes.
+    <ScrollBody key={date} gap={0}>
       {plan.stops.length === 0 ? (
         <EmptyDay plan={plan} />
       ) : (
