@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { Calendar } from '@roundbrush/core/booking/availability';
+import { memo, useDeferredValue, useState } from 'react';
 import { useCalendar } from '@/hooks/booking/use-calendar';
 import { useDraft } from '@/hooks/booking/use-draft';
 import { usePlan } from '@/hooks/booking/use-plan';
@@ -8,9 +9,23 @@ import type { ScreenProps } from '../navigation/flows';
 import { BookingForm } from './booking-form';
 import { ClientPicker } from './client-picker';
 
+interface BookingFlowProps extends ScreenProps<'Booking'> {
+  calendar: Calendar;
+}
+
+export function Booking(props: ScreenProps<'Booking'>) {
+  // Saving updates `calendar` just before the screen unmounts. Deferring it lets
+  // the navigation commit first, which skips one render of the whole form.
+  const calendar = useDeferredValue(useCalendar());
+  return <BookingFlow {...props} calendar={calendar} />;
+}
+
 /** Holds the draft while the client search, the new client or the form shows. */
-export function Booking({ route, navigation }: ScreenProps<'Booking'>) {
-  const calendar = useCalendar();
+const BookingFlow = memo(function BookingFlow({
+  route,
+  navigation,
+  calendar,
+}: BookingFlowProps) {
   const form = useDraft(route.params ?? {}, calendar);
   const plan = usePlan(form.draft, calendar);
   const { people } = form.draft;
@@ -75,4 +90,4 @@ export function Booking({ route, navigation }: ScreenProps<'Booking'>) {
       onBack={first ? undefined : backToForm}
     />
   );
-}
+});
