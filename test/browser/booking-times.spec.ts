@@ -164,6 +164,8 @@ test('an address with no place keeps the buffer, and can be fixed on the spot', 
   await app.field('Address').fill('27 weir');
   await app.tap(/^27 Weir Lane/);
   await app.tap('Save address');
+  await expect(app.text('Travel not checked')).toHaveCount(0);
+  // Role locators match only inside the address sheet until it closes.
+  await expect(app.button('Book')).toBeVisible();
   await expect(form.chip('11:15')).toBeHidden();
-  await expect(app.text('Travel not checked')).toBeHidden();
 });
