@@ -59,7 +59,7 @@ export function RecordList<Item extends { id: string }>({
           </>
         }
         ListEmptyComponent={complete ? empty : null}
-        // A new record comes first, and would otherwise be added out of sight.
+        // An insertion after index 0 must not change the scroll offset.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
