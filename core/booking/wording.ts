@@ -44,7 +44,10 @@ export function bookingWording(
 
   function away({ distanceM }: Drive) {
     const metres = Math.ceil(distanceM / 50) * 50;
-    return `${metres < 1000 ? `${metres} m` : format.km(distanceM)} away`;
+    if (metres < 1000) return `${metres} m away`;
+    if (metres < 10_000) return `${format.km(distanceM)} away`;
+    // A third digit overflows the proposal card in a 320 px viewport.
+    return `${Math.round(distanceM / 1000)} km away`;
   }
 
   function nearness(drive: Drive | null) {
